@@ -1,0 +1,4 @@
+import { openSqlite } from '@/platform/sqlite';
+import { QueuedDatabase } from './QueuedDatabase';
+
+export const database = new QueuedDatabase(openSqlite);

@@ -1,0 +1,20 @@
+import { createNavigationContainerRef } from '@react-navigation/native';
+import type { StackParams } from '@/types/navigation';
+
+export const navigationRef = createNavigationContainerRef<StackParams>();
+
+/** Opens a screen from anywhere, going back to it if it is already in the stack. */
+export function openScreen<Name extends keyof StackParams>(
+  name: Name,
+  params?: StackParams[Name],
+): void {
+  if (navigationRef.isReady()) {
+    navigationRef.dispatch({ type: 'NAVIGATE', payload: { name, params, pop: true } });
+  }
+}
+
+/** A screen opened by its URL has nothing behind it, so the map takes its place. */
+export function closeScreen(): void {
+  if (navigationRef.canGoBack()) navigationRef.goBack();
+  else navigationRef.reset({ routes: [{ name: 'Tabs' }] });
+}

@@ -1,0 +1,4 @@
+import { create } from 'zustand';
+import type { Connection } from '@/platform/network';
+
+export const useConnectionStore = create<Connection>(() => ({ isOnline: true, isMetered: true }));

@@ -22,5 +22,7 @@ export function latAtMercatorY(y: number): number {
 }
 
 export function metresPerPixel(lat: number, zoom: number): number {
-  return (360 * METRES_PER_DEGREE * Math.cos(lat * RADIANS_PER_DEGREE)) / (TILE_SIZE_PX * 2 ** zoom);
+  return (
+    (360 * METRES_PER_DEGREE * Math.cos(lat * RADIANS_PER_DEGREE)) / (TILE_SIZE_PX * 2 ** zoom)
+  );
 }

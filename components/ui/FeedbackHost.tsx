@@ -1,0 +1,73 @@
+import { StyleSheet, Text } from 'react-native';
+import { Portal, Snackbar } from 'react-native-paper';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useFeedbackStore } from '@/stores/feedbackStore';
+import { space, text } from '@/style/theme';
+import { Button, grow } from './Button';
+import { DialogFrame } from './DialogFrame';
+
+const NOTICE_MS = 4000;
+const READING_MS_PER_CHAR = 50;
+const ACTION_MS = 4000;
+
+const dismissNotice = () => useFeedbackStore.setState({ notice: null });
+
+/** Draws what `notify`, `ask` and `confirm` were given. */
+export function FeedbackHost() {
+  const { notice, questions } = useFeedbackStore();
+  const { top } = useSafeAreaInsets();
+  const [question] = questions;
+  return (
+    <>
+      {question && (
+        <DialogFrame
+          key={question.title}
+          title={question.title}
+          onDismiss={() => question.settle(null)}
+          buttons={question.choices.map(({ answer, label, isDestructive }, index) => {
+            const isMain = index === question.choices.length - 1;
+            const [main, other] = isDestructive
+              ? (['danger', 'dangerQuiet'] as const)
+              : (['primary', 'secondary'] as const);
+            return (
+              <Button
+                key={answer}
+                label={label}
+                variant={isMain ? main : other}
+                style={grow}
+                onPress={() => question.settle(answer)}
+              />
+            );
+          })}
+        >
+          {question.message && <Text style={text.body}>{question.message}</Text>}
+        </DialogFrame>
+      )}
+      {notice && (
+        <Portal key={notice.message}>
+          {/* At the top, because the bottom holds Stop, Pause and the tabs. */}
+          <Snackbar
+            visible
+            duration={
+              NOTICE_MS +
+              notice.message.length * READING_MS_PER_CHAR +
+              (notice.action ? ACTION_MS : 0)
+            }
+            onDismiss={dismissNotice}
+            action={notice.action}
+            wrapperStyle={[styles.wrapper, { top: top + 60 }]}
+            style={[styles.snackbar, !notice.action && styles.passive]}
+          >
+            {notice.message}
+          </Snackbar>
+        </Portal>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  wrapper: { bottom: 'auto', paddingBottom: 0, alignItems: 'center', paddingHorizontal: space.m },
+  snackbar: { width: '100%', maxWidth: 480 },
+  passive: { pointerEvents: 'none' },
+});

@@ -1,0 +1,62 @@
+import type { ReactNode } from 'react';
+import { Pressable, StyleSheet, Text, View } from 'react-native';
+import { colors, pressed, space, text } from '@/style/theme';
+import { Icon, type IconName } from './Icon';
+
+interface ListRowProps {
+  title: string;
+  subtitle?: string;
+  icon?: IconName;
+  iconColor?: string;
+  /** Takes the icon's place. */
+  leading?: ReactNode;
+  /** Lies outside the pressable part, so it may hold buttons of its own. */
+  trailing?: ReactNode;
+  onPress?: () => void;
+  accessibilityLabel?: string;
+}
+
+export function ListRow(props: ListRowProps) {
+  const { title, subtitle, icon, iconColor = colors.blue, leading, trailing, onPress } = props;
+  const content = (
+    <>
+      {leading ?? (icon && <Icon name={icon} color={iconColor} />)}
+      <View style={styles.words}>
+        <Text style={text.label} numberOfLines={2}>
+          {title}
+        </Text>
+        {subtitle ? <Text style={text.note}>{subtitle}</Text> : null}
+      </View>
+    </>
+  );
+  return (
+    <View style={styles.row}>
+      {onPress ? (
+        <Pressable
+          role="button"
+          aria-label={props.accessibilityLabel ?? (subtitle ? `${title}, ${subtitle}` : title)}
+          onPress={() => onPress()}
+          style={(state) => [styles.main, state.pressed && pressed]}
+        >
+          {content}
+        </Pressable>
+      ) : (
+        <View style={styles.main}>{content}</View>
+      )}
+      {trailing}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: space.s },
+  main: {
+    flex: 1,
+    minHeight: 56,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.m,
+    paddingVertical: space.s,
+  },
+  words: { flex: 1, gap: 2 },
+});

@@ -1,0 +1,55 @@
+import { StyleSheet, Text, View } from 'react-native';
+import { colors, radius, shadow, sizes, space, text } from '@/style/theme';
+import { Button } from './Button';
+import { Icon, type IconName } from './Icon';
+import { IconButton } from './IconButton';
+
+const TONES = {
+  danger: { fill: colors.redTint, ink: colors.redInk, icon: 'error-outline' },
+  warning: { fill: colors.orangeTint, ink: colors.orangeInk, icon: 'warning-amber' },
+  info: { fill: colors.blueTint, ink: colors.blueInk, icon: 'info-outline' },
+  success: { fill: colors.greenTint, ink: colors.greenInk, icon: 'check-circle-outline' },
+} as const;
+
+interface StripProps {
+  tone: keyof typeof TONES;
+  message: string;
+  icon?: IconName;
+  action?: { label: string; onPress: () => void };
+  onDismiss?: () => void;
+  /** Adds a shadow, for a strip that lies on the map. */
+  isFloating?: boolean;
+}
+
+/** A tinted line of warning or status, with at most one thing to do about it. */
+export function Strip({ tone, message, icon, action, onDismiss, isFloating }: StripProps) {
+  const { fill, ink, icon: toneIcon } = TONES[tone];
+  return (
+    <View style={[styles.strip, { backgroundColor: fill }, isFloating && shadow]}>
+      <Icon name={icon ?? toneIcon} size={20} color={ink} />
+      <Text
+        role={tone === 'danger' ? 'alert' : undefined}
+        aria-live={tone === 'danger' ? 'assertive' : 'polite'}
+        style={[styles.message, { color: ink }]}
+      >
+        {message}
+      </Text>
+      {action && <Button variant="plain" {...action} style={styles.action} />}
+      {onDismiss && <IconButton icon="close" label="Dismiss" color={ink} onPress={onDismiss} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  strip: {
+    minHeight: sizes.touch,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.s,
+    paddingLeft: space.m,
+    paddingRight: space.xs,
+    borderRadius: radius.input,
+  },
+  message: { ...text.note, fontWeight: '600', flex: 1, paddingVertical: space.s },
+  action: { paddingHorizontal: space.s, maxWidth: '42%' },
+});

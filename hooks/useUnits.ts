@@ -1,0 +1,5 @@
+import { useSettingsStore } from '@/stores/settingsStore';
+
+export function useUnits() {
+  return useSettingsStore((settings) => settings.units);
+}

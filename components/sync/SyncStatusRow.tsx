@@ -1,0 +1,3 @@
+export function SyncStatusRow() {
+  return null;
+}

@@ -1,0 +1,73 @@
+import { database } from '@/services/database/database';
+import { announceChanged, announceEdited } from '@/stores/libraryStore';
+import type { Bounds } from '@/types/geo';
+import type { Draft, KindAndDraft, Outline, SummaryOf } from '@/types/library';
+import { recordSchemas, type RecordKind, type RecordOf } from '@/types/records';
+import type { Sql } from '@/types/sql';
+import { RecordStore } from './RecordStore';
+
+const ALL_KINDS = Object.keys(recordSchemas) as RecordKind[];
+const OUTLINES_IN_VIEW = 200;
+
+const store = new RecordStore(database, () => Date.now());
+
+/** Saves all the records or none. Distances and climbs are measured from the points. */
+export async function saveRecords(
+  drafts: readonly KindAndDraft[],
+  alsoInTransaction?: (sql: Sql) => Promise<void>,
+): Promise<void> {
+  await store.save(drafts, alsoInTransaction);
+  announceEdited(drafts.map(({ kind }) => kind));
+}
+
+export function saveRecord<K extends RecordKind>(kind: K, draft: Draft<K>): Promise<void> {
+  return saveRecords([{ kind, record: draft } as KindAndDraft]);
+}
+
+/** Null for a record that is deleted, or belongs to another account. */
+export function loadRecord<K extends RecordKind>(kind: K, id: string): Promise<RecordOf<K> | null> {
+  return store.load(kind, id);
+}
+
+/** Loads one record again and again, reading its points only when it has changed. */
+export function recordLoader<K extends RecordKind>(kind: K, id: string) {
+  let last: { mark: string | null; record: RecordOf<K> | null } | undefined;
+  return async (): Promise<RecordOf<K> | null> => {
+    const mark = await store.changeMark(kind, id);
+    if (last?.mark !== mark) last = { mark, record: await store.load(kind, id) };
+    return last.record;
+  };
+}
+
+export function listSummaries<K extends RecordKind>(kind: K): Promise<SummaryOf<K>[]> {
+  return store.listSummaries(kind);
+}
+
+export function listOutlines(view: Bounds, limit = OUTLINES_IN_VIEW): Promise<Outline[]> {
+  return store.listOutlines(view, limit);
+}
+
+export async function renameRecord(kind: RecordKind, id: string, name: string): Promise<void> {
+  await store.amend(kind, id, { name, isDeleted: false });
+  announceEdited([kind]);
+}
+
+export async function deleteRecord(kind: RecordKind, id: string): Promise<void> {
+  await store.amend(kind, id, { isDeleted: true });
+  announceEdited([kind]);
+}
+
+export async function restoreRecord(kind: RecordKind, id: string): Promise<void> {
+  await store.amend(kind, id, { isDeleted: false });
+  announceEdited([kind]);
+}
+
+export async function openLibraryFor(userId: string | null): Promise<void> {
+  if (await store.openFor(userId)) announceChanged(ALL_KINDS);
+}
+
+/** Removes a deleted account's records from this device. */
+export async function eraseLibraryOf(userId: string): Promise<void> {
+  await store.erase(userId);
+  announceChanged(ALL_KINDS);
+}

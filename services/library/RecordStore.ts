@@ -1,0 +1,178 @@
+import { intersects } from '@/core/geo/bounds';
+import type { QueuedDatabase } from '@/services/database/QueuedDatabase';
+import type { Bounds } from '@/types/geo';
+import type { KindAndDraft, Outline, SummaryOf } from '@/types/library';
+import type { RecordKind, RecordOf } from '@/types/records';
+import type { Sql } from '@/types/sql';
+import {
+  CURRENT_OWNER,
+  findRows,
+  GUEST,
+  packHead,
+  packRecord,
+  refKey,
+  unpackRow,
+  withRows,
+  writeRows,
+  type PackedRecord,
+  type RecordRow,
+  type Stamp,
+} from './recordRows';
+
+const SHOWN = `owner = ${CURRENT_OWNER} AND is_listed AND deleted_ms IS NULL`;
+
+/** The records on this device, as the user whose library is open sees and edits them. */
+export class RecordStore {
+  constructor(
+    private readonly database: QueuedDatabase,
+    private readonly deviceNowMs: () => number,
+  ) {}
+
+  async save(
+    drafts: readonly KindAndDraft[],
+    alsoInTransaction?: (sql: Sql) => Promise<void>,
+  ): Promise<void> {
+    const packed: PackedRecord[] = [];
+    for (const draft of drafts) packed.push(await packRecord(draft));
+    return this.database.transaction(async (sql) => {
+      const { owner: currentOwner, nowMs } = await this.readState(sql);
+      // An editor left open across a sign-out saves to the account that the record came from.
+      const refs = drafts.map(({ kind, record }) => ({
+        kind,
+        id: record.id,
+        owner: record.userId ?? currentOwner,
+      }));
+      const previous = await findRows(sql, refs);
+      const entries = refs.map((ref, index) => ({
+        packed: packed[index]!,
+        stamp: editStamp(ref.owner, nowMs, previous.get(refKey(ref))),
+      }));
+      await writeRows(sql, entries);
+      await alsoInTransaction?.(sql);
+    });
+  }
+
+  async load<K extends RecordKind>(kind: K, id: string): Promise<RecordOf<K> | null> {
+    const [row] = await this.database.all<RecordRow>(
+      `SELECT records.*, geometry FROM records LEFT JOIN record_shapes USING (key)
+       WHERE ${SHOWN} AND kind = ? AND id = ?`,
+      [kind, id],
+    );
+    return row ? unpackRow(row) : null;
+  }
+
+  /** Differs whenever `load` would give something else. */
+  async changeMark(kind: RecordKind, id: string): Promise<string | null> {
+    const [row] = await this.database.all(
+      `SELECT owner, updated_ms, geometry_chars, head FROM records
+       WHERE ${SHOWN} AND kind = ? AND id = ?`,
+      [kind, id],
+    );
+    return row ? JSON.stringify(row) : null;
+  }
+
+  /** The last edited comes first. */
+  async listSummaries<K extends RecordKind>(kind: K): Promise<SummaryOf<K>[]> {
+    const rows = await this.database.all<RecordRow & Bounds>(
+      `SELECT owner, id, updated_ms, deleted_ms, head, s, w, n, e FROM records
+       WHERE ${SHOWN} AND kind = ? ORDER BY updated_ms DESC, id`,
+      [kind],
+    );
+    return rows.map((row) => {
+      const summary = unpackRow<SummaryOf<K>>(row);
+      return kind === 'marker' ? summary : Object.assign(summary, { bounds: boundsOfRow(row) });
+    });
+  }
+
+  /** The `limit` last edited shapes whose box meets `view`. */
+  listOutlines(view: Bounds, limit: number): Promise<Outline[]> {
+    return this.database.transaction(async (sql) => {
+      const boxes = await sql.all<Bounds & { key: number }>(
+        `SELECT key, s, w, n, e FROM records
+         WHERE ${SHOWN} AND kind IN ('route', 'track', 'polygon') AND s <= ? AND n >= ?
+         ORDER BY updated_ms DESC`,
+        [view.n, view.s],
+      );
+      const keys = boxes.filter((box) => intersects(box, view)).slice(0, limit);
+      const rows = await withRows<RecordRow & Bounds & { outline: string }>(
+        sql,
+        keys.map(({ key }) => [key]),
+        (values) => `SELECT records.*, outline FROM (VALUES ${values})
+          CROSS JOIN records ON records.key = column1 JOIN record_shapes USING (key)`,
+      );
+      return rows.map((row) => {
+        const { kind, id } = row as RecordRow & Pick<Outline, 'kind'>;
+        const { name, color, updatedAt } = unpackRow<Outline>(row);
+        const line = JSON.parse(row.outline);
+        return { kind, id, name, color, updatedAt, bounds: boundsOfRow(row), line };
+      });
+    });
+  }
+
+  /** Changes what needs no geometry: the name, or whether the record is deleted. */
+  amend(kind: RecordKind, id: string, change: { name?: string; isDeleted: boolean }) {
+    return this.database.transaction(async (sql) => {
+      const { owner, nowMs } = await this.readState(sql);
+      const [row] = (await findRows(sql, [{ owner, kind, id }])).values();
+      if (!row) throw new Error(`This ${kind} is no longer in your library.`);
+      const { updated_ms, earliest_ms } = editStamp(owner, nowMs, row);
+      const { name, isDeleted } = change;
+      const head =
+        name === undefined ? row.head : packHead(kind, { ...JSON.parse(row.head), name });
+      await sql.run(
+        `UPDATE records SET updated_ms = ?, earliest_ms = ?, deleted_ms = ?, head = ?,
+           upload = 'unsent' WHERE key = ?`,
+        [updated_ms, earliest_ms, isDeleted ? updated_ms : null, head, row.key],
+      );
+    });
+  }
+
+  /** Opens an account's library, which takes over what the guest made, or the guest's own. */
+  openFor(userId: string | null): Promise<boolean> {
+    const owner = userId ?? GUEST;
+    return this.database.transaction(async (sql) => {
+      const { changes } = await sql.run('UPDATE library_state SET owner = ? WHERE owner != ?', [
+        owner,
+        owner,
+      ]);
+      if (changes > 0 && owner !== GUEST) {
+        await sql.run('UPDATE OR REPLACE records SET owner = ? WHERE owner = ?', [owner, GUEST]);
+        await sql.run('UPDATE file_uploads SET owner = ? WHERE owner = ?', [owner, GUEST]);
+      }
+      return changes > 0;
+    });
+  }
+
+  erase(userId: string): Promise<void> {
+    return this.database.transaction(async (sql) => {
+      for (const table of ['records', 'file_uploads', 'sync_cursors']) {
+        await sql.run(`DELETE FROM ${table} WHERE owner = ?`, [userId]);
+      }
+    });
+  }
+
+  private async readState(sql: Sql) {
+    const [state] = await sql.all<{ owner: string; clock_offset_ms: number | null }>(
+      'SELECT * FROM library_state',
+    );
+    return { owner: state!.owner, nowMs: this.deviceNowMs() + (state!.clock_offset_ms ?? 0) };
+  }
+}
+
+const boundsOfRow = ({ s, w, n, e }: Bounds): Bounds => ({ s, w, n, e });
+
+/** An edit is always later than the version it was made on, whatever the clock says. */
+function editStamp(owner: string, nowMs: number, previous: RecordRow | undefined): Stamp {
+  let earliest_ms = 0;
+  if (previous) {
+    earliest_ms = previous.upload === 'unsent' ? previous.earliest_ms : previous.updated_ms + 1;
+  }
+  return {
+    owner,
+    updated_ms: Math.max(nowMs, earliest_ms),
+    earliest_ms,
+    deleted_ms: null,
+    upload: 'unsent',
+    server_version: previous?.server_version ?? 0,
+  };
+}

@@ -1,0 +1,16 @@
+import { newId } from '@/platform/ids';
+import { database } from '@/services/database/database';
+import { CURRENT_OWNER } from '@/services/library/recordRows';
+import { announceEdited } from '@/stores/libraryStore';
+
+/** Keeps a GPX file until it has been uploaded to the account. */
+export async function queueGpxUpload(name: string, content: Uint8Array | string): Promise<void> {
+  const bytes = typeof content === 'string' ? new TextEncoder().encode(content) : content;
+  await database.run(`INSERT INTO file_uploads VALUES (?, ${CURRENT_OWNER}, ?, ?, ?)`, [
+    newId(),
+    name,
+    bytes.length,
+    bytes,
+  ]);
+  announceEdited([]);
+}

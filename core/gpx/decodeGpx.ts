@@ -1,0 +1,59 @@
+import { TextDecoder } from '@exodus/bytes/encoding-lite.js';
+import { getEncoding } from 'encoding-sniffer/sniffer';
+import { GPX_MAX_BYTES } from '@/config/limits';
+import { GpxError } from './content';
+
+const HEAD_CHARS = 4096;
+
+/** Formats that get mistaken for GPX, by how their text starts. */
+const OTHER_FORMATS: [start: RegExp, name: string][] = [
+  [/^[^]{6,8}\.FIT/, 'a FIT file'],
+  [/^PK\x03\x04/, 'a ZIP or KMZ archive'],
+  [/^\x1f[^]\x08/, 'a compressed (gzip) file'],
+  [/^%PDF/, 'a PDF document'],
+  [/^\s*[{[]/, 'a JSON or GeoJSON file'],
+  [/<(\w+:)?kml[\s>]/, 'a KML file'],
+  [/<(\w+:)?TrainingCenterDatabase[\s>]/, 'a TCX file'],
+  [/<(!doctype html|html|head|body)[\s>]/i, 'a web page'],
+];
+
+export function checkGpxSize(sizeBytes: number): void {
+  if (sizeBytes > GPX_MAX_BYTES) {
+    throw new GpxError('This file is larger than the 10 MB limit. Split or simplify the track.');
+  }
+}
+
+/** The name of the first element, past the declaration, comments and a document type. */
+function rootName(text: string): string | undefined {
+  const next = /\s*<(\?|!--|!|[^\s<>/]+)/y;
+  for (let match = next.exec(text); match; match = next.exec(text)) {
+    const opening = match[1]!;
+    if (!/^[?!]/.test(opening)) return opening;
+    const end =
+      opening === '!' ? /[>[]/g : opening === '?' ? /\?>/g : /-->/g; // prettier-ignore
+    end.lastIndex = next.lastIndex;
+    const found = end.exec(text);
+    if (!found) return undefined;
+    if (found[0] === '[') {
+      throw new GpxError('This file declares XML entities, which GPX does not use.');
+    }
+    next.lastIndex = end.lastIndex;
+  }
+  return undefined;
+}
+
+/** The text of a GPX file, judged by its content alone. */
+export function decodeGpx(bytes: Uint8Array): string {
+  checkGpxSize(bytes.length);
+  const text = new TextDecoder(getEncoding(bytes, { defaultEncoding: 'utf-8' })).decode(bytes);
+  if (!/\S/.test(text)) throw new GpxError('This file is empty.');
+  if (/^([^:]+:)?gpx$/.test(rootName(text) ?? '')) return text;
+
+  const head = text.slice(0, HEAD_CHARS);
+  const format = OTHER_FORMATS.find(([start]) => start.test(head))?.[1];
+  throw new GpxError(
+    format
+      ? `This is ${format}, not GPX. Export or download the track as GPX and try again.`
+      : 'This is not a GPX file: it does not start with a <gpx> element.',
+  );
+}

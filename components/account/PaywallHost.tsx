@@ -1,0 +1,3 @@
+export function PaywallHost() {
+  return null;
+}

@@ -1,0 +1,5 @@
+import type { Settings } from '@/server/settings';
+
+export function tileHosts(_settings: Settings): string[] {
+  return [];
+}

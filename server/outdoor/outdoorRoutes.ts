@@ -1,0 +1,3 @@
+import type { Api, ServerContext } from '@/server/context';
+
+export async function outdoorRoutes(_app: Api, _context: ServerContext): Promise<void> {}

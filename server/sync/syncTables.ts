@@ -1,0 +1,5 @@
+import type { Kysely } from 'kysely';
+
+export type SyncTables = object;
+
+export async function createSyncTables(_db: Kysely<unknown>): Promise<void> {}

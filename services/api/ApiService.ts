@@ -1,0 +1,115 @@
+import type { z } from 'zod';
+import { SERVER_URL } from '@/platform/serverAddress';
+import { showPaywall } from '@/stores/paywallStore';
+import { errorReplySchema } from '@/types/api';
+import { ApiError } from './ApiError';
+import { currentSession, expireSession } from './SessionService';
+
+export { ApiError };
+
+const DEADLINE_MS = 15_000;
+
+export interface RequestOptions<Reply> {
+  method?: 'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE';
+  query?: Record<string, string | number | undefined>;
+  /** Sent as JSON. */
+  body?: unknown;
+  /** Sent as it is, in place of `body`. */
+  rawBody?: { contentType: string; content: string | Uint8Array };
+  /** Without it the reply's body is ignored. */
+  reply?: z.ZodType<Reply>;
+  signal?: AbortSignal;
+  deadlineMs?: number;
+  /** Fails as `signed_out`, and sends nothing, unless this user holds the session. */
+  asUserId?: string;
+  /** Sends no token, so that a 401 says nothing about the session. */
+  isAnonymous?: boolean;
+  /** On a 403 the paywall opens and names this. */
+  paywallTitle?: string;
+}
+
+/** For requests to our own server that do not go through `request`, such as tiles. */
+export function authHeaders(): Record<string, string> {
+  const session = currentSession();
+  return session ? { Authorization: `Bearer ${session.token}` } : {};
+}
+
+/** Calls the API. Every failure is an ApiError whose message can be shown to the user. */
+export async function request<Reply = void>(
+  path: string,
+  options: RequestOptions<Reply> = {},
+): Promise<Reply> {
+  const session = options.isAnonymous ? null : currentSession();
+  if (options.asUserId !== undefined && session?.userId !== options.asUserId) {
+    throw new ApiError(401, 'signed_out', 'Sign in to continue.');
+  }
+
+  const { status, text } = await exchange(path, options);
+  if (status >= 200 && status < 300) {
+    if (!options.reply) return undefined as Reply;
+    const reply = readJson(text, options.reply);
+    if (reply === undefined) {
+      throw new ApiError(0, 'bad_reply', 'The server’s answer could not be read. Try again later.');
+    }
+    return reply;
+  }
+
+  const refusal = readJson(text, errorReplySchema)?.error;
+  // A gateway or a hut's Wi-Fi portal can answer 401 or 403 too, but not in our words.
+  if (!refusal) {
+    const portalStatus = status === 401 || status === 403 ? 0 : status;
+    throw new ApiError(portalStatus, 'bad_reply', `The server answered with error ${status}.`);
+  }
+  if (status === 401 && session) expireSession(session);
+  if (status === 403 && options.paywallTitle) {
+    const requires = refusal.code === 'addon_required' ? 'frenchAddon' : 'paid';
+    showPaywall({ title: options.paywallTitle, requires });
+  }
+  throw new ApiError(status, refusal.code, refusal.message);
+}
+
+async function exchange(path: string, options: RequestOptions<unknown>) {
+  const { method = 'GET', query = {}, body, signal, deadlineMs = DEADLINE_MS } = options;
+  const search = Object.entries(query)
+    .flatMap(([name, value]) => (value === undefined ? [] : `${name}=${encodeURIComponent(value)}`))
+    .join('&');
+
+  const payload =
+    body === undefined
+      ? options.rawBody
+      : { contentType: 'application/json', content: JSON.stringify(body) };
+
+  const controller = new AbortController();
+  const abort = () => controller.abort();
+  const deadline = setTimeout(abort, deadlineMs);
+  signal?.addEventListener('abort', abort);
+  if (signal?.aborted) abort();
+  try {
+    const response = await fetch(`${SERVER_URL}${path}${search && `?${search}`}`, {
+      method,
+      headers: {
+        ...(options.isAnonymous ? {} : authHeaders()),
+        ...(payload && { 'Content-Type': payload.contentType }),
+      },
+      body: payload?.content as BodyInit | undefined,
+      signal: controller.signal,
+    });
+    return { status: response.status, text: await response.text() };
+  } catch {
+    if (signal?.aborted) throw new ApiError(0, 'cancelled', 'The request was cancelled.');
+    throw controller.signal.aborted
+      ? new ApiError(0, 'timeout', 'The server took too long to answer. Try again.')
+      : new ApiError(0, 'unreachable', 'The server cannot be reached. Check your connection.');
+  } finally {
+    clearTimeout(deadline);
+    signal?.removeEventListener('abort', abort);
+  }
+}
+
+function readJson<Value>(text: string, schema: z.ZodType<Value>): Value | undefined {
+  try {
+    return schema.safeParse(JSON.parse(text)).data;
+  } catch {
+    return undefined;
+  }
+}

@@ -1,0 +1,5 @@
+import type { Line } from '@/types/geo';
+
+export function SimulationBar(_props: { line?: Line }) {
+  return null;
+}

@@ -1,0 +1,7 @@
+import type { MapLine } from '@/types/map';
+
+const NONE: MapLine[] = [];
+
+export function useLiveTrackLines(): MapLine[] {
+  return NONE;
+}

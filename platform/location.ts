@@ -1,0 +1,84 @@
+import * as Location from 'expo-location';
+import * as TaskManager from 'expo-task-manager';
+import { Platform } from 'react-native';
+import { colors } from '@/style/theme';
+import type { Fix } from '@/types/geo';
+import type { Unwatch } from '@/types/location';
+import { toSeaLevel } from './locationGeoid';
+
+const TASK_NAME = 'outdoor-gps-tracking';
+
+// "Every 2 s or 5 m" cannot be asked of either system, so every fix is taken and thinned later.
+const EVERY_FIX = { accuracy: Location.Accuracy.Highest, timeInterval: 1000, distanceInterval: 0 };
+
+function toFix({ coords, timestamp }: Location.LocationObject): Fix {
+  // Both systems mark an unknown value with an accuracy of zero or less.
+  const isKnown = (accuracy: number | null): accuracy is number => (accuracy ?? 0) > 0;
+  return {
+    t: Math.round(timestamp),
+    lat: coords.latitude,
+    lon: coords.longitude,
+    ele: isKnown(coords.altitudeAccuracy) ? coords.altitude : null,
+    acc: isKnown(coords.accuracy) ? coords.accuracy : Infinity,
+  };
+}
+
+/** Fixes for the dot on the map. They stop while the app is not in front. */
+export async function watchPosition(listener: (fix: Fix) => void): Promise<Unwatch> {
+  const report = async (location: Location.LocationObject) => {
+    const fix = toFix(location);
+    // This is the one stream that iOS gives above sea level already.
+    listener(Platform.OS === 'ios' ? fix : await toSeaLevel(fix));
+  };
+  const lastKnown = await Location.getLastKnownPositionAsync({ maxAge: 60_000 });
+  if (lastKnown) await report(lastKnown);
+  const watch = await Location.watchPositionAsync(
+    { ...EVERY_FIX, mayShowUserSettingsDialog: false },
+    report,
+  );
+  return () => watch.remove();
+}
+
+export async function watchHeading(listener: (headingDeg: number) => void): Promise<Unwatch> {
+  const watch = await Location.watchHeadingAsync(({ trueHeading, magHeading }) =>
+    listener(trueHeading >= 0 ? trueHeading : magHeading),
+  );
+  return () => watch.remove();
+}
+
+/** Call while the entry file loads: the system unregisters a task that it finds undefined. */
+export function defineTrackingTask(receive: (fixes: Fix[]) => Promise<void>): void {
+  TaskManager.defineTask<{ locations: Location.LocationObject[] } | null>(
+    TASK_NAME,
+    async ({ data }) => {
+      // iOS reports a lost signal as an error without data. That shows as time without a fix.
+      if (!data) return;
+      const fixes: Fix[] = [];
+      for (const location of data.locations) fixes.push(await toSeaLevel(toFix(location)));
+      await receive(fixes);
+    },
+  );
+}
+
+/** Also restarts a task that is running. Android refuses unless the app is in front. */
+export function startTrackingTask(): Promise<void> {
+  return Location.startLocationUpdatesAsync(TASK_NAME, {
+    ...EVERY_FIX,
+    deferredUpdatesInterval: 4000,
+    pausesUpdatesAutomatically: false,
+    activityType: Location.ActivityType.Fitness,
+    showsBackgroundLocationIndicator: true,
+    foregroundService: {
+      notificationTitle: 'Outdoor GPS is using your location',
+      notificationBody: 'Recording and guidance go on while the screen is locked.',
+      notificationColor: colors.blue,
+      killServiceOnDestroy: false,
+    },
+  });
+}
+
+export async function stopTrackingTask(): Promise<void> {
+  if (await Location.hasStartedLocationUpdatesAsync(TASK_NAME)) {
+    await Location.stopLocationUpdatesAsync(TASK_NAME);
+  }
+}

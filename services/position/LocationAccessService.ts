@@ -1,0 +1,92 @@
+import { openLocationSettings, requestLocationPermission } from '@/platform/locationAccess';
+import { ask, notifyFailure } from '@/stores/feedbackStore';
+import { useServerStore } from '@/stores/serverStore';
+import { useSimulationStore } from '@/stores/simulationStore';
+import type { LocationAccess } from '@/types/location';
+import { refreshLocationAccess } from './PositionService';
+
+type Purpose = 'locate' | 'record' | 'follow';
+
+export interface LocationObstacle {
+  title: string;
+  message: string;
+  settingsPage: 'app' | 'device';
+}
+
+const EXPLANATIONS: Record<Purpose, string> = {
+  locate: 'Outdoor GPS uses your location to show where you are on the map.',
+  record:
+    'Outdoor GPS uses your location to record your track, also while the screen is locked or the app is closed, until you tap Stop.',
+  follow:
+    'Outdoor GPS uses your location to guide you and to warn you off the track, also while the screen is locked or the app is closed, until you exit.',
+};
+
+const SWITCHED_OFF: LocationObstacle = {
+  title: 'Location is switched off',
+  message: 'Switch on location for this device, so that the GPS can find you.',
+  settingsPage: 'device',
+};
+const DENIED: LocationObstacle = {
+  title: 'Location is not allowed',
+  message: `Allow location for Outdoor GPS in ${openLocationSettings ? 'Settings' : 'your browser’s site settings'} to see your position, record and follow.`,
+  settingsPage: 'app',
+};
+const APPROXIMATE: LocationObstacle = {
+  title: 'Precise location is off',
+  message:
+    'An approximate position can be kilometres out. Turn on precise location for Outdoor GPS in Settings.',
+  settingsPage: 'app',
+};
+
+/** What only the user can mend before a track can be recorded or followed. */
+export function obstacleOf({ permission, isSwitchedOn }: LocationAccess): LocationObstacle | null {
+  // First, since iOS also reports the permission as denied while the switch is off.
+  if (!isSwitchedOn) return SWITCHED_OFF;
+  if (permission === 'denied') return DENIED;
+  return permission === 'approximate' ? APPROXIMATE : null;
+}
+
+/** Asks whether to take `action`. At a desk, a simulated walk is offered in its place. */
+async function offer(purpose: Purpose, title: string, message: string, action: string | null) {
+  const maySimulate = purpose !== 'locate' && (__DEV__ || useServerStore.getState().demo);
+  const answer = await ask({
+    title,
+    message,
+    choices: [
+      { answer: 'cancel', label: action ? 'Not now' : 'Close' },
+      ...(maySimulate ? [{ answer: 'simulate', label: 'Simulate a walk' }] : []),
+      ...(action ? [{ answer: 'act', label: action }] : []),
+    ],
+  });
+  if (answer === 'simulate') useSimulationStore.setState({ isOn: true });
+  return answer === 'act';
+}
+
+async function obtainAccess(purpose: Purpose): Promise<boolean> {
+  let access = await refreshLocationAccess();
+  if (access.isSwitchedOn && access.permission === 'unasked') {
+    if (!(await offer(purpose, 'Use your location?', EXPLANATIONS[purpose], 'Continue'))) {
+      return false;
+    }
+    await requestLocationPermission();
+    access = await refreshLocationAccess();
+  }
+  const obstacle = obstacleOf(access) ?? (access.permission === 'unasked' ? DENIED : null);
+  if (!obstacle || (obstacle === APPROXIMATE && purpose === 'locate')) return true;
+  const { title, message, settingsPage } = obstacle;
+  if (await offer(purpose, title, message, openLocationSettings && 'Open settings')) {
+    await openLocationSettings?.(settingsPage);
+  }
+  return false;
+}
+
+/** Explains, prompts or points to the settings as needed. True when fixes can be had. */
+export async function ensureLocationAccess(purpose: Purpose): Promise<boolean> {
+  const isSimulating = () => useSimulationStore.getState().isOn;
+  try {
+    return isSimulating() || (await obtainAccess(purpose)) || isSimulating();
+  } catch (error) {
+    notifyFailure('Location is not available.', error);
+    return false;
+  }
+}

@@ -1,0 +1,23 @@
+import { create } from 'zustand';
+import { createPersistedStore } from './persisted';
+
+export const SIMULATION_SPEEDS = [1, 10, 60] as const;
+
+interface Simulation {
+  /** While on, real fixes are ignored. */
+  isOn: boolean;
+  isWalking: boolean;
+  isOffLine: boolean;
+  /** Simulated seconds for each real one. */
+  speed: (typeof SIMULATION_SPEEDS)[number];
+}
+
+export const useSimulationStore = create<Simulation>(() => ({
+  isOn: false,
+  isWalking: false,
+  isOffLine: false,
+  speed: 10,
+}));
+
+/** How far a fast simulation has run ahead of the real time. Kept, so a restart cannot turn time back. */
+export const useClockLeadStore = createPersistedStore('clockLead', { leadMs: 0 });

@@ -3,7 +3,7 @@ import { type GestureResponderEvent, StyleSheet, Text, View } from 'react-native
 import { measureLine } from '@/core/geo/line';
 import { profileOf } from '@/core/profile/profile';
 import { type Spot, spotAlong } from '@/core/profile/spotAlong';
-import { useSettingsStore } from '@/stores/settingsStore';
+import { useUnits } from '@/hooks/useUnits';
 import { colors, space, text } from '@/style/theme';
 import type { Line } from '@/types/geo';
 import { distanceText, heightText } from '@/utils/display';
@@ -29,7 +29,7 @@ export function ElevationProfile({
   height = 120,
 }: ElevationProfileProps) {
   const { points, segmentStarts } = line;
-  const units = useSettingsStore((settings) => settings.units);
+  const units = useUnits();
   const [width, setWidth] = useState(300);
   const [scrubbedM, setScrubbedM] = useState<number | null>(null);
   const { distanceAtM, distanceM } = useMemo(

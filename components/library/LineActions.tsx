@@ -1,0 +1,81 @@
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Button, ButtonRow, grow } from '@/components/ui/Button';
+import { requireFeature } from '@/services/account/GateService';
+import { deliverGpx, type Delivery } from '@/services/gpx/GpxExportService';
+import { deleteWithUndo } from '@/services/library/DeletionService';
+import { closeScreen, openScreen } from '@/services/navigation';
+import { colors } from '@/style/theme';
+import type { LineKind, Route, Track } from '@/types/records';
+import { ActionTile } from './ActionTile';
+import { RenameDialog } from './RenameDialog';
+
+interface LineActionsProps {
+  kind: LineKind;
+  record: Route | Track;
+}
+
+export function LineActions({ kind, record }: LineActionsProps) {
+  const { id } = record;
+  const [delivering, setDelivering] = useState<Delivery | null>(null);
+  const [isRenaming, setIsRenaming] = useState(false);
+
+  async function deliver(delivery: Delivery) {
+    // Android refuses a second share sheet while one is open.
+    if (delivering) return;
+    setDelivering(delivery);
+    await deliverGpx(record, delivery);
+    setDelivering(null);
+  }
+
+  async function remove() {
+    if (await deleteWithUndo(kind, record)) closeScreen();
+  }
+
+  return (
+    <>
+      <View style={styles.tiles}>
+        <ActionTile
+          icon="file-download"
+          label="Export GPX"
+          isBusy={delivering === 'export'}
+          onPress={() => deliver('export')}
+        />
+        <ActionTile
+          icon="share"
+          label="Share"
+          isBusy={delivering === 'share'}
+          onPress={() => deliver('share')}
+        />
+        {kind === 'route' && (
+          <ActionTile icon="route" label="Edit" onPress={() => openScreen('RouteEditor', { id })} />
+        )}
+        <ActionTile icon="edit" label="Rename" onPress={() => setIsRenaming(true)} />
+        <ActionTile icon="delete-outline" label="Delete" color={colors.redInk} onPress={remove} />
+      </View>
+      <ButtonRow>
+        <Button
+          label="Download map"
+          accessibilityLabel={`Download map along this ${kind}`}
+          variant="secondary"
+          icon="download-for-offline"
+          style={grow}
+          onPress={() => requireFeature('offline') && openScreen('RegionEditor', { kind, id })}
+        />
+        <Button
+          label="Follow"
+          icon="navigation"
+          style={grow}
+          onPress={() => requireFeature('follow') && openScreen('Follow', { kind, id })}
+        />
+      </ButtonRow>
+      {isRenaming && (
+        <RenameDialog kind={kind} record={record} onClose={() => setIsRenaming(false)} />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  tiles: { flexDirection: 'row', flexWrap: 'wrap' },
+});

@@ -1,0 +1,74 @@
+import { memo } from 'react';
+import { StyleSheet, Text, useWindowDimensions, View } from 'react-native';
+import { Drawer } from '@/components/drawers/Drawer';
+import { ElevationProfile } from '@/components/profile/ElevationProfile';
+import { FigureRow } from '@/components/ui/FigureRow';
+import { lineOf } from '@/core/geo/line';
+import { dateOf } from '@/core/library/arrange';
+import type { Spot } from '@/core/profile/spotAlong';
+import { useIsWide } from '@/hooks/useIsWide';
+import { useUnits } from '@/hooks/useUnits';
+import { colors, space, text } from '@/style/theme';
+import type { LineKind, Route, Track } from '@/types/records';
+import { capitalized, dateText } from '@/utils/display';
+import { LineActions } from './LineActions';
+import { mainFigures, otherFigures } from './lineFigures';
+
+const CHART_PX = { wide: 200, tall: 116, short: 76 };
+const TALL_FROM_PX = 740;
+
+interface LineDrawerProps {
+  kind: LineKind;
+  record: Route | Track;
+  onScrub: (spot: Spot | null) => void;
+}
+
+export const LineDrawer = memo(function LineDrawer({ kind, record, onScrub }: LineDrawerProps) {
+  const units = useUnits();
+  const isWide = useIsWide();
+  const isTall = useWindowDimensions().height >= TALL_FROM_PX;
+  const source = 'source' in record ? record.source : 'recorded';
+  return (
+    <Drawer
+      title={record.name}
+      subtitle={`${capitalized(record.activity)} · ${source} ${dateText(dateOf(record))}`}
+      footer={<LineActions kind={kind} record={record} />}
+      more={
+        <View>
+          {otherFigures(record, units).map(({ label, value }) => (
+            <View
+              key={label}
+              accessible
+              role="group"
+              aria-label={`${label}: ${value}`}
+              style={styles.fact}
+            >
+              <Text style={text.note}>{label}</Text>
+              <Text style={text.label}>{value}</Text>
+            </View>
+          ))}
+        </View>
+      }
+    >
+      <FigureRow figures={mainFigures(record, units)} />
+      <ElevationProfile
+        line={lineOf(record)}
+        height={CHART_PX[isWide ? 'wide' : isTall ? 'tall' : 'short']}
+        onScrub={onScrub}
+      />
+    </Drawer>
+  );
+});
+
+const styles = StyleSheet.create({
+  fact: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: space.m,
+    paddingVertical: space.s,
+    borderTopWidth: 1,
+    borderTopColor: colors.line,
+  },
+});

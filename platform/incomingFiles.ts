@@ -1,0 +1,43 @@
+import { getDocumentAsync } from 'expo-document-picker';
+import { File } from 'expo-file-system';
+import * as Linking from 'expo-linking';
+import { Platform } from 'react-native';
+import type { IncomingFile, IncomingFileListener } from '@/types/files';
+
+function fileAt(uri: string, name: string, isOurCopy: boolean): IncomingFile {
+  return {
+    name,
+    sizeBytes: () => new File(uri).size,
+    read: () => new File(uri).bytes(),
+    discard() {
+      if (isOurCopy && new File(uri).exists) new File(uri).delete();
+    },
+  };
+}
+
+/** Android's content URIs often end in a bare number, which is no name for a route. */
+function nameInUri(uri: string): string {
+  try {
+    return /[^/:]+\.\w+$/.exec(decodeURIComponent(uri.replace(/[?#].*/, '')))?.[0] ?? '';
+  } catch {
+    return '';
+  }
+}
+
+/** Empty when the user cancels. */
+export async function pickFiles(): Promise<IncomingFile[]> {
+  // Any type, because Android greys out GPX files under a GPX filter.
+  const { assets } = await getDocumentAsync({ type: '*/*', multiple: true });
+  return (assets ?? []).map(({ uri, name }) => fileAt(uri, name, true));
+}
+
+/** Reports files that other apps open with this one, including the file that launched it. */
+export async function watchIncomingFiles({ onFiles }: IncomingFileListener): Promise<void> {
+  const receive = (url: string | null) => {
+    if (!url || !/^(file|content):/.test(url)) return;
+    const isInboxCopy = Platform.OS === 'ios' && url.includes('/Documents/Inbox/');
+    onFiles([fileAt(url, nameInUri(url), isInboxCopy)]);
+  };
+  Linking.addEventListener('url', ({ url }) => receive(url));
+  receive(await Linking.getInitialURL());
+}

@@ -18,7 +18,9 @@ const fileSchema = z.object({ version: z.literal(1), regions: z.array(entrySchem
 
 export type RegionEntry = z.infer<typeof entrySchema>;
 export type Region = RegionEntry & { folder: string };
-export type RegionPart = 'terrain' | 'trails' | 'places' | 'map';
+
+export const REGION_PARTS = ['terrain', 'trails', 'places', 'map'] as const;
+export type RegionPart = (typeof REGION_PARTS)[number];
 
 export function regionPart(region: Pick<Region, 'folder'>, part: RegionPart): string {
   return join(region.folder, part);

@@ -1,0 +1,29 @@
+import type { Api } from '@/server/context';
+import type { Terrain } from '@/server/regions/terrain/Terrain';
+import {
+  elevationQuerySchema,
+  elevationReplySchema,
+  elevationsReplySchema,
+  elevationsRequestSchema,
+} from '@/types/geoApi';
+import { reportedHeightM } from './reportedHeight';
+
+export function elevationRoutes(app: Api, currentTerrain: () => Terrain): void {
+  app.get(
+    '/elevation',
+    { schema: { querystring: elevationQuerySchema, response: { 200: elevationReplySchema } } },
+    async ({ query }) => ({ ele: reportedHeightM(currentTerrain(), query) }),
+  );
+
+  app.post(
+    '/elevation',
+    {
+      schema: { body: elevationsRequestSchema, response: { 200: elevationsReplySchema } },
+      config: { rateLimit: { max: 1200, timeWindow: '1 minute' } },
+    },
+    async ({ body }) => {
+      const terrain = currentTerrain();
+      return { ele: body.points.map((point) => reportedHeightM(terrain, point)) };
+    },
+  );
+}

@@ -1,0 +1,26 @@
+import { create } from 'zustand';
+import type { LiveView, RecordingState } from '@/types/recording';
+
+export interface ActiveRecording extends LiveView {
+  state: RecordingState;
+  startedAtMs: number;
+  /** When the figures were taken. */
+  viewedAtMs: number;
+  /** The last fix good enough to record, or the last Start or Resume. */
+  signalAtMs: number;
+  isSimulated: boolean;
+}
+
+interface RecordingStatus {
+  recording: ActiveRecording | null;
+  /** Set while part of the recording is held in memory alone. */
+  writeError: string | null;
+  /** Set when an unfinished recording may be on disk but could not be read. */
+  readError: string | null;
+}
+
+export const useRecordingStore = create<RecordingStatus>(() => ({
+  recording: null,
+  writeError: null,
+  readError: null,
+}));

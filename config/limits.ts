@@ -10,3 +10,5 @@ export const LINE_MAX_POINTS = 500_000;
 export const MAX_ACCURACY_M = 30;
 export const MOVING_SPEED_MPS = 0.5;
 export const ASCENT_HYSTERESIS_M = 3;
+/** After this long without a usable fix, the position is shown as old. */
+export const STALE_POSITION_MS = 60_000;

@@ -1,5 +1,6 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
-import { useRef } from 'react';
+import { useEffect, useRef } from 'react';
+import { beforeTabHandover } from '@/platform/singleTab';
 import { closeScreen } from '@/services/navigation';
 import { confirm } from '@/stores/feedbackStore';
 
@@ -10,6 +11,7 @@ import { confirm } from '@/stores/feedbackStore';
 export function useLeaveGuard(hasUnsavedWork: boolean): (move?: () => void) => void {
   const navigation = useNavigation();
   const mayLeave = useRef(false);
+  useEffect(() => beforeTabHandover(async () => !hasUnsavedWork), [hasUnsavedWork]);
   usePreventRemove(hasUnsavedWork, async ({ data }) => {
     const isLeaving =
       mayLeave.current ||

@@ -1,0 +1,111 @@
+import { useEffect, useImperativeHandle, useRef, useState } from 'react';
+import { Platform, StyleSheet } from 'react-native';
+import MapView, { Circle, PROVIDER_GOOGLE } from 'react-native-maps';
+import { MAX_ZOOM, MIN_ZOOM } from '@/core/geo/camera';
+import { withOpacity } from '@/style/inkOn';
+import { colors } from '@/style/theme';
+import type { Camera } from '@/types/geo';
+import { NativeArea, NativeLine, NativePin, toLatLng, toLatLon } from './NativeShapes';
+import { NativeTileLayers } from './NativeTileLayers';
+import { ACCURACY_OPACITY, CAMERA_MOVE_MS, type MapRendererProps } from './rendererContract';
+
+// Google's map stays blank, with no error, until its key has once been checked online.
+const READY_WITHIN_MS = 8000;
+const MOVING_REPORT_MS = 250;
+
+const toNativeCamera = ({ center, zoom, headingDeg }: Camera) => ({
+  center: toLatLng(center),
+  zoom,
+  heading: headingDeg,
+  pitch: 0,
+});
+
+export function MapRenderer({ ref, ...props }: MapRendererProps) {
+  const { viewport, lines, areas, pins, accuracy, logoLiftPx, onCamera, onStatus } = props;
+  const map = useRef<MapView>(null);
+  const [isReady, setIsReady] = useState(false);
+  const cameraOnceReady = useRef<Camera | null>(null);
+  const reportedAtMs = useRef(0);
+
+  useImperativeHandle(ref, () => ({
+    setCamera(camera, isAnimated) {
+      if (!isReady) cameraOnceReady.current = camera;
+      else if (isAnimated)
+        map.current?.animateCamera(toNativeCamera(camera), { duration: CAMERA_MOVE_MS });
+      else map.current?.setCamera(toNativeCamera(camera));
+    },
+  }));
+
+  useEffect(() => {
+    if (isReady) {
+      if (cameraOnceReady.current) map.current?.setCamera(toNativeCamera(cameraOnceReady.current));
+      return onStatus('ready');
+    }
+    const timer = setTimeout(() => onStatus('unavailable'), READY_WITHIN_MS);
+    return () => clearTimeout(timer);
+  }, [isReady, onStatus]);
+
+  // Region events carry neither zoom nor heading, so the camera is asked for.
+  async function reportCamera(isSettled: boolean) {
+    if (!isReady || (!isSettled && Date.now() - reportedAtMs.current < MOVING_REPORT_MS)) return;
+    reportedAtMs.current = Date.now();
+    // It rejects when the view has gone in the meantime.
+    const camera = await map.current?.getCamera().catch(() => undefined);
+    if (camera?.zoom === undefined) return;
+    onCamera(
+      { center: toLatLon(camera.center), zoom: camera.zoom, headingDeg: camera.heading },
+      isSettled,
+    );
+  }
+
+  return (
+    <MapView
+      ref={map}
+      style={StyleSheet.absoluteFill}
+      accessibilityLabel="Map"
+      provider={PROVIDER_GOOGLE}
+      // iOS reports ready on drawing its first tile, which it may never do under "none".
+      mapType={Platform.OS === 'ios' && !isReady ? 'standard' : 'none'}
+      initialCamera={toNativeCamera(props.initialCamera)}
+      // Equal above and below, so that the logo moves and the camera's centre does not.
+      mapPadding={{ top: logoLiftPx, bottom: logoLiftPx, left: 0, right: 0 }}
+      paddingAdjustmentBehavior="never"
+      minZoomLevel={MIN_ZOOM}
+      maxZoomLevel={MAX_ZOOM}
+      pitchEnabled={false}
+      showsCompass={false}
+      showsMyLocationButton={false}
+      toolbarEnabled={false}
+      moveOnMarkerPress={false}
+      onMapReady={() => setIsReady(true)}
+      onRegionChangeStart={(_, { isGesture }) => isGesture && props.onGesture()}
+      onRegionChange={() => reportCamera(false)}
+      onRegionChangeComplete={() => reportCamera(true)}
+      onPress={({ nativeEvent }) => {
+        // Android sends the presses of markers and shapes here too, marked with an action.
+        if (nativeEvent.action?.endsWith('-press')) return;
+        props.onPress?.(toLatLon(nativeEvent.coordinate));
+      }}
+      onLongPress={({ nativeEvent }) => props.onLongPress?.(toLatLon(nativeEvent.coordinate))}
+    >
+      <NativeTileLayers viewport={viewport} />
+      {accuracy && (
+        <Circle
+          center={toLatLng(accuracy.center)}
+          radius={accuracy.radiusM}
+          fillColor={withOpacity(colors.blue, ACCURACY_OPACITY)}
+          strokeColor="transparent"
+        />
+      )}
+      {areas.map((area) => (
+        <NativeArea key={area.id} {...area} />
+      ))}
+      {lines.map((line, order) => (
+        <NativeLine key={line.id} {...line} order={order} />
+      ))}
+      {pins.map((pin, order) => (
+        <NativePin key={`${pin.id} ${JSON.stringify(pin.look)}`} {...pin} order={order} />
+      ))}
+    </MapView>
+  );
+}

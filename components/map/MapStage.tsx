@@ -1,0 +1,291 @@
+import { useIsFocused } from '@react-navigation/native';
+import {
+  type ReactNode,
+  type Ref,
+  useCallback,
+  useEffect,
+  useEffectEvent,
+  useImperativeHandle,
+  useMemo,
+  useState,
+} from 'react';
+import { Platform, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { DrawerSpace } from '@/components/drawers/DrawerSpace';
+import { LayerCredit } from '@/components/layers/LayerCredit';
+import { LayerDrawer } from '@/components/layers/LayerDrawer';
+import { LayerNotice } from '@/components/layers/LayerNotice';
+import { Button } from '@/components/ui/Button';
+import { IconButton } from '@/components/ui/IconButton';
+import { Strip } from '@/components/ui/Strip';
+import { positionAtOffset, type Size } from '@/core/geo/camera';
+import { useBottomInset } from '@/hooks/useBottomInset';
+import { useIsWide } from '@/hooks/useIsWide';
+import { startingCamera } from '@/services/places/StartingCamera';
+import { colors, radius, shadow, sizes, space } from '@/style/theme';
+import type { LatLon, MapViewport } from '@/types/geo';
+import type { MapHandle, MapShapes, MapTarget } from '@/types/map';
+import { MapButton } from './MapButton';
+import { MapRenderer } from './MapRenderer';
+import { ScaleBar } from './ScaleBar';
+import { StrokeSurface } from './StrokeSurface';
+import { useCameraTracking } from './useCameraTracking';
+import { useDrawnLines } from './useDrawnLines';
+import { useMapCamera } from './useMapCamera';
+import { useUserOnMap } from './useUserOnMap';
+
+const NONE: never[] = [];
+const UNAVAILABLE = Platform.select({
+  web: 'This browser cannot draw the map, as it has no WebGL. Figures and alerts still work.',
+  default:
+    'The map has not started: it needs a connection once after installing. Figures and alerts still work.',
+});
+
+export interface MapStageProps extends MapShapes {
+  ref?: Ref<MapHandle>;
+  /** What to show at first, in place of the home map's view. It may arrive after the first render. */
+  initialTarget?: MapTarget;
+  /** The camera starts on the user and stays there until the map is moved by hand. */
+  tracksUser?: boolean;
+  isUserArrow?: boolean;
+  isUserPressable?: boolean;
+  /** Adds a round back button beside `top`. */
+  onBack?: () => void;
+  /** Cards and strips that float at the top. */
+  top?: ReactNode;
+  /** Fills the left edge between `top` and the scale bar. */
+  rail?: ReactNode;
+  /** More `MapButton`s, at the foot of the stack. */
+  buttons?: ReactNode;
+  /** The screen's `Drawer`, and any dialogs. */
+  children?: ReactNode;
+  onPress?: (position: LatLon) => void;
+  onLongPress?: (position: LatLon) => void;
+  /** While set, dragging draws a stroke and does not move the map. */
+  onStroke?: (points: LatLon[], viewport: MapViewport) => void;
+  /** Called at the start and whenever the map has come to rest. */
+  onViewport?: (viewport: MapViewport) => void;
+}
+
+/** The map of every screen, with its buttons, scale, credit, layer picker and the user's dot. */
+export function MapStage(props: MapStageProps) {
+  // The window is a close first guess, and lets the map start before layout has run.
+  const [size, setSize] = useState<Size>(useWindowDimensions());
+  return (
+    <View
+      style={styles.stage}
+      onLayout={({ nativeEvent: { layout } }) => {
+        // A screen that is hidden behind another measures zero on the web.
+        if (layout.width > 0 && layout.height > 0)
+          setSize({ width: layout.width, height: layout.height });
+      }}
+    >
+      <SizedStage {...props} size={size} />
+    </View>
+  );
+}
+
+function SizedStage({ ref, size, ...props }: MapStageProps & { size: Size }) {
+  const { lines = NONE, areas = NONE, pins = NONE, initialTarget, onStroke } = props;
+  const isWide = useIsWide();
+  const isFocused = useIsFocused();
+  const topInset = useSafeAreaInsets().top;
+  const bottomInset = useBottomInset();
+  const [topPx, setTopPx] = useState(0);
+  const [drawerHeights, setDrawerHeights] = useState<Record<string, number | null>>({});
+  const [isPickingLayer, setIsPickingLayer] = useState(false);
+  const [status, setStatus] = useState<'starting' | 'ready' | 'unavailable'>('starting');
+  const reportDrawer = useCallback(
+    (id: string, heightPx: number | null) =>
+      setDrawerHeights((heights) => ({ ...heights, [id]: heightPx })),
+    [],
+  );
+
+  const drawerPx = Math.max(0, ...Object.values(drawerHeights).map(Number));
+  const left = isWide && drawerPx > 0 ? sizes.panelWidth : 0;
+  const bottom = Math.max(bottomInset, isWide ? 0 : drawerPx);
+  const padding = { top: topInset + topPx, right: 0, bottom, left };
+
+  const [start] = useState(startingCamera);
+  const { renderer, viewport, isSettled, ...camera } = useMapCamera(
+    start,
+    size,
+    padding,
+    initialTarget,
+  );
+  const user = useUserOnMap(Boolean(props.isUserArrow), Boolean(props.isUserPressable));
+  const tracking = useCameraTracking(
+    viewport,
+    camera.show,
+    user,
+    Boolean(props.tracksUser),
+    isFocused,
+  );
+  useImperativeHandle(ref, () => ({
+    show(target) {
+      tracking.release();
+      camera.show(target);
+    },
+  }));
+
+  const hasTarget = initialTarget !== undefined;
+  const showFirstTarget = useEffectEvent(() => {
+    if (initialTarget && !(tracking.isTracking && user.fix)) camera.show(initialTarget, false);
+  });
+  useEffect(() => showFirstTarget(), [hasTarget]);
+
+  const reportViewport = useEffectEvent(() => props.onViewport?.(viewport));
+  useEffect(() => {
+    if (isSettled) reportViewport();
+  }, [viewport, isSettled]);
+
+  const drawnLines = useDrawnLines(lines, viewport, size);
+  const drawnAreas = useMemo(() => areas.filter((area) => area.vertices.length > 2), [areas]);
+  const hasRoom = size.height - bottom > 220;
+
+  return (
+    <DrawerSpace value={reportDrawer}>
+      <MapRenderer
+        ref={renderer}
+        initialCamera={camera.initialCamera}
+        viewport={viewport}
+        lines={drawnLines}
+        areas={drawnAreas}
+        pins={user.pin ? [...pins, user.pin] : pins}
+        accuracy={user.accuracy}
+        logoLiftPx={Math.min(bottom, size.height * 0.45)}
+        onCamera={camera.onCamera}
+        onStatus={setStatus}
+        onGesture={() => {
+          camera.releaseTarget();
+          tracking.release();
+        }}
+        onPress={
+          props.onPress &&
+          ((position) => {
+            camera.releaseTarget();
+            props.onPress?.(position);
+          })
+        }
+        onLongPress={props.onLongPress}
+      />
+      {onStroke && (
+        <StrokeSurface
+          onStroke={(pixels) => {
+            camera.releaseTarget();
+            onStroke(
+              pixels.map(({ x, y }) =>
+                positionAtOffset(viewport, x - size.width / 2, y - size.height / 2),
+              ),
+              viewport,
+            );
+          }}
+        />
+      )}
+      <View style={[styles.overlay, { top: topInset, left, bottom }]}>
+        <View
+          style={styles.topRow}
+          onLayout={({ nativeEvent }) => setTopPx(nativeEvent.layout.height)}
+        >
+          {props.onBack && (
+            <View style={styles.back}>
+              <IconButton icon="arrow-back" label="Back" onPress={props.onBack} />
+            </View>
+          )}
+          <View style={styles.topCards}>
+            {props.top}
+            {status === 'unavailable' && <Strip isFloating tone="warning" message={UNAVAILABLE} />}
+            {hasRoom && <LayerNotice viewport={viewport} />}
+          </View>
+        </View>
+        <View style={styles.body}>
+          <View style={styles.leftColumn}>
+            <View style={styles.rail}>{hasRoom && props.rail}</View>
+            {hasRoom && tracking.wasReleased && props.tracksUser && (
+              <Button
+                label="Recentre"
+                icon="near-me"
+                variant="plain"
+                style={styles.recentre}
+                onPress={tracking.locate}
+              />
+            )}
+            <ScaleBar camera={viewport} />
+            <LayerCredit />
+          </View>
+          {hasRoom && (
+            <View style={styles.buttons}>
+              <MapButton icon="layers" label="Map layers" onPress={() => setIsPickingLayer(true)} />
+              {tracking.compass && (
+                <MapButton {...tracking.compass} iconRotationDeg={-viewport.headingDeg} />
+              )}
+              <MapButton
+                icon="my-location"
+                label={tracking.isTracking ? 'Following your position' : 'Locate me'}
+                fill={tracking.isTracking && user.fix ? colors.green : undefined}
+                onPress={tracking.locate}
+              />
+              {props.buttons}
+            </View>
+          )}
+        </View>
+      </View>
+      <View style={[styles.drawers, isPickingLayer && styles.hidden]} aria-hidden={isPickingLayer}>
+        {props.children}
+      </View>
+      {isPickingLayer && (
+        <LayerDrawer viewport={viewport} onClose={() => setIsPickingLayer(false)} />
+      )}
+    </DrawerSpace>
+  );
+}
+
+const styles = StyleSheet.create({
+  stage: { flex: 1, backgroundColor: colors.fillStrong, overflow: 'hidden' },
+  overlay: { position: 'absolute', right: 0, pointerEvents: 'box-none' },
+  topRow: {
+    flexDirection: 'row',
+    alignItems: 'flex-start',
+    gap: space.s,
+    padding: space.m,
+    paddingBottom: 0,
+    pointerEvents: 'box-none',
+  },
+  back: { ...shadow, backgroundColor: colors.white, borderRadius: sizes.button / 2 },
+  topCards: { flex: 1, maxWidth: 520, gap: space.s, pointerEvents: 'box-none' },
+  body: {
+    flex: 1,
+    flexDirection: 'row',
+    gap: space.s,
+    padding: space.m,
+    paddingBottom: space.s,
+    pointerEvents: 'box-none',
+  },
+  leftColumn: {
+    flex: 1,
+    alignItems: 'flex-start',
+    justifyContent: 'flex-end',
+    gap: space.xs,
+    // Google's logo sits in this corner on phones.
+    paddingBottom: Platform.select({ web: 0, default: 26 }),
+    pointerEvents: 'box-none',
+  },
+  rail: { flex: 1, pointerEvents: 'none' },
+  recentre: {
+    ...shadow,
+    backgroundColor: colors.white,
+    borderRadius: radius.pill,
+    marginBottom: space.xs,
+  },
+  // Where a drawer leaves little height, the stack wraps into a second column.
+  buttons: {
+    flexWrap: 'wrap',
+    alignContent: 'flex-end',
+    justifyContent: 'flex-end',
+    gap: sizes.mapButtonGap,
+    paddingBottom: space.xs,
+    pointerEvents: 'box-none',
+  },
+  drawers: { ...StyleSheet.absoluteFill, pointerEvents: 'box-none' },
+  hidden: { display: 'none' },
+});

@@ -1,0 +1,125 @@
+import type { Feature, Geometry } from 'geojson';
+import type { GeoJSONSource, LayerSpecification, Map as MapLibre, Point } from 'maplibre-gl';
+import { destination, wrapLon } from '@/core/geo/sphere';
+import { colors } from '@/style/theme';
+import type { LatLon } from '@/types/geo';
+import type { MapArea, MapLine } from '@/types/map';
+import {
+  ACCURACY_OPACITY,
+  AREA_FILL_OPACITY,
+  AREA_OUTLINE_PX,
+  LINE_WIDTH_PX,
+} from './rendererContract';
+
+const HIT_PX = 10;
+const CIRCLE_SIDES = 48;
+type Source = 'accuracy' | 'areas' | 'lines';
+
+const stroke = { 'line-color': ['get', 'color'], 'line-width': ['get', 'width'] };
+const fill = { 'fill-color': ['get', 'color'], 'fill-opacity': ['get', 'opacity'] };
+const rounded = { 'line-cap': 'round', 'line-join': 'round', 'line-sort-key': ['get', 'order'] };
+
+const LAYERS = [
+  { id: 'accuracy', source: 'accuracy', type: 'fill', paint: fill },
+  { id: 'areas', source: 'areas', type: 'fill', paint: fill },
+  { id: 'outlines', source: 'areas', type: 'line', paint: stroke },
+  {
+    id: 'casings',
+    source: 'lines',
+    type: 'line',
+    layout: rounded,
+    paint: { 'line-color': colors.white, 'line-width': ['+', ['get', 'width'], 3] },
+  },
+  {
+    id: 'lines',
+    source: 'lines',
+    type: 'line',
+    filter: ['!', ['get', 'isDashed']],
+    layout: rounded,
+    paint: stroke,
+  },
+  {
+    id: 'dashes',
+    source: 'lines',
+    type: 'line',
+    filter: ['get', 'isDashed'],
+    paint: { ...stroke, 'line-dasharray': [2, 1.5] },
+  },
+] as LayerSpecification[];
+
+export function addShapeLayers(map: MapLibre): void {
+  for (const source of ['accuracy', 'areas', 'lines']) {
+    map.addSource(source, { type: 'geojson', data: { type: 'FeatureCollection', features: [] } });
+  }
+  LAYERS.forEach((layer) => map.addLayer(layer));
+}
+
+/** Longitudes run on past 180°, or MapLibre would draw the long way round the world. */
+function coordinatesOf(points: readonly LatLon[]): number[][] {
+  let lon = points[0]?.lon ?? 0;
+  return points.map((point) => [(lon += wrapLon(point.lon - lon)), point.lat]);
+}
+
+const ringOf = (vertices: readonly LatLon[]): Geometry => ({
+  type: 'Polygon',
+  coordinates: [coordinatesOf([...vertices, vertices[0]!])],
+});
+
+function draw(map: MapLibre, source: Source, features: Omit<Feature, 'type'>[]): void {
+  map.getSource<GeoJSONSource>(source)?.setData({
+    type: 'FeatureCollection',
+    features: features.map((feature) => ({ type: 'Feature', ...feature })),
+  });
+}
+
+export function drawLines(map: MapLibre, lines: readonly MapLine[]): void {
+  draw(
+    map,
+    'lines',
+    lines.map(({ id, points, color, widthPx = LINE_WIDTH_PX, isDashed = false }, order) => ({
+      geometry: { type: 'LineString', coordinates: coordinatesOf(points) },
+      properties: { id, color, width: widthPx, isDashed, order },
+    })),
+  );
+}
+
+export function drawAreas(map: MapLibre, areas: readonly MapArea[]): void {
+  draw(
+    map,
+    'areas',
+    areas.map(({ id, vertices, color, fillOpacity = AREA_FILL_OPACITY }) => ({
+      geometry: ringOf(vertices),
+      properties: { id, color, opacity: fillOpacity, width: AREA_OUTLINE_PX },
+    })),
+  );
+}
+
+export function drawAccuracy(map: MapLibre, accuracy?: { center: LatLon; radiusM: number }): void {
+  if (!accuracy) return draw(map, 'accuracy', []);
+  const rim = Array.from({ length: CIRCLE_SIDES }, (_, side) =>
+    destination(accuracy.center, (360 * side) / CIRCLE_SIDES, accuracy.radiusM),
+  );
+  draw(map, 'accuracy', [
+    { geometry: ringOf(rim), properties: { color: colors.blue, opacity: ACCURACY_OPACITY } },
+  ]);
+}
+
+/** The handler of the topmost pressable line or area under the pointer. */
+export function pressHandlerAt(
+  map: MapLibre,
+  { x, y }: Point,
+  shapes: readonly (MapLine | MapArea)[],
+): (() => void) | undefined {
+  const pressable = shapes.filter((shape) => shape.onPress);
+  if (pressable.length === 0) return undefined;
+  return map
+    .queryRenderedFeatures(
+      [
+        [x - HIT_PX, y - HIT_PX],
+        [x + HIT_PX, y + HIT_PX],
+      ],
+      { layers: ['casings', 'areas'] },
+    )
+    .map((feature) => pressable.find((shape) => shape.id === feature.properties.id)?.onPress)
+    .find(Boolean);
+}

@@ -43,8 +43,8 @@ export function degreesMinutesText(position: LatLon): string {
 
 /** Null near the poles, which UTM does not cover. */
 export function utmText(position: LatLon): string | null {
-  // Rounded, because the library fails within a hair of the equator.
-  const [lat, lon] = [Number(degreesText(position.lat)), position.lon];
+  // Rounded, because the library fails within a hair of the equator and of 180°.
+  const [lat, lon] = [Number(degreesText(position.lat)), Number(degreesText(position.lon))];
   if (lat < UTM_LAT_RANGE[0] || lat > UTM_LAT_RANGE[1]) return null;
   const utm = new GridPoint(lat, lon === 180 ? -180 : lon).toUtm();
   // Band S (32° to 40° north) would be taken for "south"; N is northern however it is read.

@@ -1,12 +1,16 @@
+import { finish } from '@/core/steps';
+import { keyValue } from '@/platform/keyValue';
+import { isInFront } from '@/platform/lifecycle';
 import { database } from '@/services/database/database';
+import { uploadQueueKey } from '@/services/sync/UploadQueue';
 import { announceChanged, announceEdited } from '@/stores/libraryStore';
 import type { Bounds } from '@/types/geo';
 import type { Draft, KindAndDraft, Outline, SummaryOf } from '@/types/library';
-import { recordSchemas, type RecordKind, type RecordOf } from '@/types/records';
+import type { RecordKind, RecordOf } from '@/types/records';
 import type { Sql } from '@/types/sql';
+import { RECORD_KINDS } from '@/types/sync';
 import { RecordStore } from './RecordStore';
 
-const ALL_KINDS = Object.keys(recordSchemas) as RecordKind[];
 const OUTLINES_IN_VIEW = 200;
 
 const store = new RecordStore(database, () => Date.now());
@@ -26,7 +30,8 @@ export function saveRecord<K extends RecordKind>(kind: K, draft: Draft<K>): Prom
 
 /** Null for a record that is deleted, or belongs to another account. */
 export function loadRecord<K extends RecordKind>(kind: K, id: string): Promise<RecordOf<K> | null> {
-  return store.load(kind, id);
+  // Pacing needs timers, which Android stops in the background.
+  return isInFront() ? store.load(kind, id) : store.load(kind, id, finish);
 }
 
 /** Loads one record again and again, reading its points only when it has changed. */
@@ -63,11 +68,12 @@ export async function restoreRecord(kind: RecordKind, id: string): Promise<void>
 }
 
 export async function openLibraryFor(userId: string | null): Promise<void> {
-  if (await store.openFor(userId)) announceChanged(ALL_KINDS);
+  if (await store.openFor(userId)) announceChanged(RECORD_KINDS);
 }
 
 /** Removes a deleted account's records from this device. */
 export async function eraseLibraryOf(userId: string): Promise<void> {
   await store.erase(userId);
-  announceChanged(ALL_KINDS);
+  await keyValue.removeItem(uploadQueueKey(userId));
+  announceChanged(RECORD_KINDS);
 }

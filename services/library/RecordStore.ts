@@ -1,22 +1,24 @@
 import { intersects } from '@/core/geo/bounds';
+import type { Steps } from '@/core/steps';
 import type { QueuedDatabase } from '@/services/database/QueuedDatabase';
+import { runPaced } from '@/services/pacing';
 import type { Bounds } from '@/types/geo';
 import type { KindAndDraft, Outline, SummaryOf } from '@/types/library';
 import type { RecordKind, RecordOf } from '@/types/records';
 import type { Sql } from '@/types/sql';
+import { packHead, packRecords } from './packing';
 import {
   CURRENT_OWNER,
   findRows,
   GUEST,
-  packHead,
-  packRecord,
   refKey,
-  unpackRow,
+  unpackHead,
+  unpackRecord,
   withRows,
   writeRows,
-  type PackedRecord,
   type RecordRow,
   type Stamp,
+  type WholeRow,
 } from './recordRows';
 
 const SHOWN = `owner = ${CURRENT_OWNER} AND is_listed AND deleted_ms IS NULL`;
@@ -32,8 +34,7 @@ export class RecordStore {
     drafts: readonly KindAndDraft[],
     alsoInTransaction?: (sql: Sql) => Promise<void>,
   ): Promise<void> {
-    const packed: PackedRecord[] = [];
-    for (const draft of drafts) packed.push(await packRecord(draft));
+    const packed = await runPaced(packRecords(drafts));
     return this.database.transaction(async (sql) => {
       const { owner: currentOwner, nowMs } = await this.readState(sql);
       // An editor left open across a sign-out saves to the account that the record came from.
@@ -52,13 +53,17 @@ export class RecordStore {
     });
   }
 
-  async load<K extends RecordKind>(kind: K, id: string): Promise<RecordOf<K> | null> {
-    const [row] = await this.database.all<RecordRow>(
+  async load<K extends RecordKind>(
+    kind: K,
+    id: string,
+    run: <Result>(steps: Steps<Result>) => Result | Promise<Result> = runPaced,
+  ): Promise<RecordOf<K> | null> {
+    const [row] = await this.database.all<WholeRow>(
       `SELECT records.*, geometry FROM records LEFT JOIN record_shapes USING (key)
        WHERE ${SHOWN} AND kind = ? AND id = ?`,
       [kind, id],
     );
-    return row ? unpackRow(row) : null;
+    return row ? run(unpackRecord<RecordOf<K>>(row)) : null;
   }
 
   /** Differs whenever `load` would give something else. */
@@ -79,7 +84,7 @@ export class RecordStore {
       [kind],
     );
     return rows.map((row) => {
-      const summary = unpackRow<SummaryOf<K>>(row);
+      const summary = unpackHead<SummaryOf<K>>(row);
       return kind === 'marker' ? summary : Object.assign(summary, { bounds: boundsOfRow(row) });
     });
   }
@@ -102,7 +107,7 @@ export class RecordStore {
       );
       return rows.map((row) => {
         const { kind, id } = row as RecordRow & Pick<Outline, 'kind'>;
-        const { name, color, updatedAt } = unpackRow<Outline>(row);
+        const { name, color, updatedAt } = unpackHead<Outline>(row);
         const line = JSON.parse(row.outline);
         return { kind, id, name, color, updatedAt, bounds: boundsOfRow(row), line };
       });

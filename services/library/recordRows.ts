@@ -1,17 +1,7 @@
-import { boundsOf } from '@/core/geo/bounds';
-import { lineOf } from '@/core/geo/line';
-import { outlineOf } from '@/core/sync/outline';
-import { figuresOf, orderedSegmentStarts, storableText } from '@/core/sync/recordRules';
-import type { Bounds, Line } from '@/types/geo';
-import type { KindAndDraft, KindAndRecord, RecordRef } from '@/types/library';
-import {
-  markerSchema,
-  polygonSchema,
-  routeSchema,
-  trackSchema,
-  type RecordKind,
-} from '@/types/records';
+import type { Steps } from '@/core/steps';
+import type { RecordRef } from '@/types/library';
 import type { Sql, SqlValue } from '@/types/sql';
+import { unpackGeometry, type PackedRecord } from './packing';
 
 export const GUEST = '';
 export const CURRENT_OWNER = '(SELECT owner FROM library_state)';
@@ -29,87 +19,27 @@ export interface RecordRow extends RecordRef {
   upload: UploadState;
   server_version: number;
   head: string;
-  geometry?: string | null;
 }
+
+export type WholeRow = RecordRow & { geometry: string | null };
 
 export type Stamp = Pick<
   RecordRow,
   'owner' | 'updated_ms' | 'earliest_ms' | 'deleted_ms' | 'upload' | 'server_version'
 >;
 
-/** A record split so that lists, renames and deletes never touch its points. */
-export interface PackedRecord extends RecordRef {
-  head: string;
-  isListed: boolean;
-  shape: { bounds: Bounds | null; outline: string; geometry: string } | null;
-}
-
-const STAMPED = { id: true, userId: true, updatedAt: true, deletedAt: true } as const;
-export const headSchemas = {
-  route: routeSchema.omit({ ...STAMPED, points: true, segmentStarts: true, legs: true }),
-  track: trackSchema.omit({ ...STAMPED, samples: true, segmentStarts: true }),
-  marker: markerSchema.omit(STAMPED),
-  polygon: polygonSchema.omit({ ...STAMPED, vertices: true }),
-};
-
-/** Throws what is wrong with the fields in words that a form can show. */
-export function packHead(kind: RecordKind, fields: object): string {
-  const cleaned = Object.entries(fields).map(([field, value]) => [
-    field,
-    typeof value === 'string' ? storableText(value) : value,
-  ]);
-  const { data, error } = headSchemas[kind].safeParse(Object.fromEntries(cleaned));
-  if (error) throw new Error(error.issues[0]!.message, { cause: error });
-  return JSON.stringify(data);
-}
-
-/** Past this many points, each pass over a line takes long enough to hold up a touch. */
-const POINTS_PER_TURN = 20_000;
-const nextTurn = () => new Promise((resolve) => setTimeout(resolve, 0));
-
-function geometryOf(entry: KindAndRecord): { line: Line; fields: object } | null {
-  if (entry.kind === 'marker') return null;
-  if (entry.kind === 'polygon') {
-    const { vertices } = entry.record;
-    return { line: { points: vertices, segmentStarts: [] }, fields: { vertices } };
-  }
-  const { points, segmentStarts: claimed } = lineOf(entry.record);
-  const segmentStarts = orderedSegmentStarts(claimed, points.length);
-  const fields =
-    entry.kind === 'route'
-      ? { points, segmentStarts, legs: entry.record.legs }
-      : { samples: points, segmentStarts };
-  return { line: { points, segmentStarts }, fields };
-}
-
-export async function packRecord(draft: KindAndDraft): Promise<PackedRecord> {
-  const { kind, record } = draft as KindAndRecord;
-  const geometry = geometryOf(draft as KindAndRecord);
-  if (!geometry)
-    return { kind, id: record.id, head: packHead(kind, record), isListed: true, shape: null };
-
-  const { line, fields } = geometry;
-  const isLong = line.points.length > POINTS_PER_TURN;
-  const hasPoints = line.points.length > 0;
-  const figures = figuresOf({ kind, record: { ...record, ...fields } } as KindAndRecord);
-  const head = packHead(kind, { ...record, ...figures });
-  if (isLong) await nextTurn();
-  const bounds = hasPoints ? boundsOf(line.points) : null;
-  const outline = JSON.stringify(kind === 'polygon' ? line : outlineOf(line));
-  if (isLong) await nextTurn();
-  const shape = { bounds, outline, geometry: JSON.stringify(fields) };
-  const isDiscarded = 'state' in record && record.state === 'discarded';
-  return { kind, id: record.id, head, isListed: hasPoints && !isDiscarded, shape };
-}
-
-/** The whole record where the row carries its geometry, else its summary. */
-export function unpackRow<Result>(row: RecordRow): Result {
+/** The record without its geometry. */
+export function unpackHead<Result>(row: RecordRow): Result {
   const record = JSON.parse(row.head);
   record.id = row.id;
   if (row.owner !== GUEST) record.userId = row.owner;
   record.updatedAt = new Date(row.updated_ms).toISOString();
   if (row.deleted_ms !== null) record.deletedAt = new Date(row.deleted_ms).toISOString();
-  return row.geometry ? Object.assign(record, JSON.parse(row.geometry)) : record;
+  return record;
+}
+
+export function* unpackRecord<Result>(row: WholeRow): Steps<Result> {
+  return { ...unpackHead<Result>(row), ...(yield* unpackGeometry(row.kind, row.geometry)) };
 }
 
 export const refKey = ({ kind, id }: RecordRef) => `${kind}/${id}`;

@@ -1,3 +1,6 @@
+import { FILE_NAME_MAX_CHARS } from '@/config/sync';
+import { storableText } from '@/core/sync/recordRules';
+import { shorten } from '@/core/text';
 import { newId } from '@/platform/ids';
 import { database } from '@/services/database/database';
 import { CURRENT_OWNER } from '@/services/library/recordRows';
@@ -8,7 +11,7 @@ export async function queueGpxUpload(name: string, content: Uint8Array | string)
   const bytes = typeof content === 'string' ? new TextEncoder().encode(content) : content;
   await database.run(`INSERT INTO file_uploads VALUES (?, ${CURRENT_OWNER}, ?, ?, ?)`, [
     newId(),
-    name,
+    shorten(storableText(name), FILE_NAME_MAX_CHARS),
     bytes.length,
     bytes,
   ]);

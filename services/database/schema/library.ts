@@ -32,7 +32,8 @@ export const LIBRARY_TABLES = `
 
   CREATE TABLE sync_cursors (
     owner TEXT PRIMARY KEY,
-    cursor TEXT NOT NULL
+    cursor TEXT NOT NULL,
+    synced_ms INTEGER NOT NULL
   );
 
   CREATE TABLE file_uploads (

@@ -1,0 +1,94 @@
+import { createHash } from 'node:crypto';
+import * as outdoorStyle from '@/config/outdoorStyle';
+import { intersects } from '@/core/geo/bounds';
+import { tileBounds } from '@/core/tiles/grid';
+import type { Region, RegionList } from '@/server/regions/RegionList';
+import type { TileAddress } from '@/types/layers';
+import { BLOCK_TILES, type Block, type RenderJob } from './block';
+import { drawableRegions } from './coverage';
+import { MAX_ZOOM, MIN_ZOOM } from './mapFiles';
+import type { TileCache } from './TileCache';
+
+/** Raise it with any change under render/ that alters the picture, to retire the cached tiles. */
+const DRAWING_REVISION = 1;
+
+/** The map as it stands between two imports. */
+export interface Edition {
+  id: string;
+  regions: Region[];
+}
+
+const fileName = ({ id }: Edition, { z, x, y }: TileAddress) => `${id}-${z}-${x}-${y}.webp`;
+
+/** Answers for tiles from the cache, and has each missing block drawn once. */
+export class OutdoorTiles {
+  private readonly currentEdition: () => Edition;
+  private readonly drawing = new Map<string, Promise<Buffer[]>>();
+  private readonly storing = new Set<Promise<void>>();
+
+  constructor(
+    regionList: RegionList,
+    private readonly cache: TileCache,
+    private readonly render: (job: RenderJob) => Promise<Buffer[]>,
+  ) {
+    this.currentEdition = regionList.derive((listed) => {
+      const regions = drawableRegions(listed);
+      const basis = [DRAWING_REVISION, outdoorStyle, regions.map(({ revision }) => revision)];
+      const id = createHash('sha256').update(JSON.stringify(basis)).digest('hex').slice(0, 12);
+      cache.keepOnly(id);
+      return { id, regions };
+    });
+  }
+
+  /** Null where there is no such tile. */
+  editionWith(tile: TileAddress): Edition | null {
+    const { z, x, y } = tile;
+    if (z < MIN_ZOOM || z > MAX_ZOOM || Math.max(x, y) >= 2 ** z) return null;
+    const edition = this.currentEdition();
+    return edition.regions.some(({ bounds }) => intersects(bounds, tileBounds(tile)))
+      ? edition
+      : null;
+  }
+
+  async image(edition: Edition, tile: TileAddress): Promise<Buffer> {
+    const [column, row] = [tile.x % BLOCK_TILES, tile.y % BLOCK_TILES];
+    const block = { z: tile.z, x: tile.x - column, y: tile.y - row };
+    const key = fileName(edition, block);
+    const underWay = this.drawing.get(key);
+    const cached = underWay ? null : await this.cache.read(fileName(edition, tile));
+    if (cached) return cached;
+    const images = await (underWay ?? this.drawing.get(key) ?? this.draw(key, edition, block));
+    return images[row * BLOCK_TILES + column]!;
+  }
+
+  /** Resolves once nothing more is being drawn or written. */
+  async settled(): Promise<void> {
+    await Promise.all(this.storing);
+    await this.cache.settled();
+  }
+
+  /** Callers get the block as soon as it is drawn, and from memory until it is stored. */
+  private draw(key: string, edition: Edition, block: Block): Promise<Buffer[]> {
+    const drawn = this.render({ regions: edition.regions, block });
+    const stored: Promise<void> = drawn
+      // A failure reaches the callers through `drawn`.
+      .then(
+        (images) => this.store(edition, block, images),
+        () => undefined,
+      )
+      .finally(() => {
+        this.drawing.delete(key);
+        this.storing.delete(stored);
+      });
+    this.drawing.set(key, drawn);
+    this.storing.add(stored);
+    return drawn;
+  }
+
+  private async store(edition: Edition, { z, x, y }: Block, images: Buffer[]) {
+    for (const [index, image] of images.entries()) {
+      const tile = { z, x: x + (index % BLOCK_TILES), y: y + Math.floor(index / BLOCK_TILES) };
+      await this.cache.write(fileName(edition, tile), image);
+    }
+  }
+}

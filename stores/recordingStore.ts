@@ -12,6 +12,8 @@ export interface ActiveRecording extends LiveView {
 }
 
 interface RecordingStatus {
+  /** True until the disk has been searched for an unfinished recording. */
+  isLoading: boolean;
   recording: ActiveRecording | null;
   /** Set while part of the recording is held in memory alone. */
   writeError: string | null;
@@ -20,6 +22,7 @@ interface RecordingStatus {
 }
 
 export const useRecordingStore = create<RecordingStatus>(() => ({
+  isLoading: true,
   recording: null,
   writeError: null,
   readError: null,

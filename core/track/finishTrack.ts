@@ -1,21 +1,27 @@
-import type { JournalEntry, TrackPoint } from '@/types/recording';
-import type { Track } from '@/types/records';
+import { finish, type Steps } from '@/core/steps';
+import type { JournalEntry, TrackFigures, TrackPoint } from '@/types/recording';
+import type { Sample, Track } from '@/types/records';
 import { condition, NOT_STARTED } from './conditioner';
 import { isRealFix } from './fixes';
 import { TrackTotals } from './TrackTotals';
 
-/** The parts of a saved track that follow from its points. */
-export function finishTrack(points: readonly TrackPoint[]) {
+type FinishedTrack = TrackFigures & Pick<Track, 'samples' | 'segmentStarts'>;
+
+/** The parts of a saved track that follow from its points, worked out a batch at a time. */
+export function* finishTrack(batches: Iterable<readonly TrackPoint[]>): Steps<FinishedTrack> {
+  const totals = new TrackTotals();
+  const samples: Sample[] = [];
   const segmentStarts: number[] = [];
-  const samples = points.map(({ lat, lon, ele, t, acc, startsSegment }, index) => {
-    if (startsSegment && index > 0) segmentStarts.push(index);
-    return { lat, lon, ele, t: new Date(t).toISOString(), acc };
-  });
-  return {
-    samples,
-    segmentStarts,
-    ...new TrackTotals().figuresWith(points),
-  } satisfies Partial<Track>;
+  for (const points of batches) {
+    for (const point of points) {
+      const { lat, lon, ele, t, acc, startsSegment } = point;
+      if (startsSegment && samples.length > 0) segmentStarts.push(samples.length);
+      samples.push({ lat, lon, ele, t: new Date(t).toISOString(), acc });
+      totals.add(point);
+    }
+    yield 0;
+  }
+  return { samples, segmentStarts, ...totals.figuresWith([]) };
 }
 
 /** A log has no Start, so its first line stands for it, allowing for lines out of order. */
@@ -31,5 +37,5 @@ export function replayLog(log: readonly JournalEntry[]) {
     ...entries,
     { t: entries[entries.length - 1]?.t ?? 0, event: 'pause' },
   ]);
-  return { ...finishTrack(points), elapsedS: Math.round(state.earlierMs / 1000) };
+  return { ...finish(finishTrack([points])), elapsedS: Math.round(state.earlierMs / 1000) };
 }

@@ -7,6 +7,8 @@ const POSITION_REACH = { ms: 20_000, m: 9 };
 const HEIGHT_REACH = { ms: 60_000, m: 70 };
 /** Long enough to outweigh jitter, and short enough not to reach round a bend. */
 const PACE_OVER_M = 20;
+/** So much of the distance between two fixes may be error. */
+const JITTER_M = 4;
 
 export interface SmoothingState {
   /** Raw samples that a window can still reach. */
@@ -63,7 +65,7 @@ function paceMPerMs(fixes: Fix[], index: number): number {
       const apartMs = Math.abs(fixes[at]!.t - fix.t);
       if (apartMs > POSITION_REACH.ms) break;
       const apartM = haversineM(fix, fixes[at]!);
-      pace = apartM / apartMs;
+      pace = Math.max(0, apartM - JITTER_M) / apartMs;
       if (apartM > PACE_OVER_M * noiseScale(fix)) break;
     }
     return pace;

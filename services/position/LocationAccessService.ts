@@ -1,4 +1,8 @@
-import { openLocationSettings, requestLocationPermission } from '@/platform/locationAccess';
+import {
+  openLocationSettings,
+  requestBackgroundPermission,
+  requestLocationPermission,
+} from '@/platform/locationAccess';
 import { ask, notifyFailure } from '@/stores/feedbackStore';
 import { useServerStore } from '@/stores/serverStore';
 import { useSimulationStore } from '@/stores/simulationStore';
@@ -46,9 +50,30 @@ export function obstacleOf({ permission, isSwitchedOn }: LocationAccess): Locati
   return permission === 'approximate' ? APPROXIMATE : null;
 }
 
+export const canOpenLocationSettings = openLocationSettings !== null;
+
+export async function showLocationSettings({ settingsPage }: LocationObstacle): Promise<void> {
+  await openLocationSettings?.(settingsPage).catch((error) =>
+    notifyFailure('Settings did not open.', error),
+  );
+}
+
+export async function allowBackgroundLocation(): Promise<void> {
+  try {
+    await requestBackgroundPermission();
+    await refreshLocationAccess();
+  } catch (error) {
+    notifyFailure('The permission could not be asked for.', error);
+  }
+}
+
+export function isSimulationOffered(server: { demo: boolean }): boolean {
+  return __DEV__ || server.demo;
+}
+
 /** Asks whether to take `action`. At a desk, a simulated walk is offered in its place. */
 async function offer(purpose: Purpose, title: string, message: string, action: string | null) {
-  const maySimulate = purpose !== 'locate' && (__DEV__ || useServerStore.getState().demo);
+  const maySimulate = purpose !== 'locate' && isSimulationOffered(useServerStore.getState());
   const answer = await ask({
     title,
     message,
@@ -73,9 +98,15 @@ async function obtainAccess(purpose: Purpose): Promise<boolean> {
   }
   const obstacle = obstacleOf(access) ?? (access.permission === 'unasked' ? DENIED : null);
   if (!obstacle || (obstacle === APPROXIMATE && purpose === 'locate')) return true;
-  const { title, message, settingsPage } = obstacle;
-  if (await offer(purpose, title, message, openLocationSettings && 'Open settings')) {
-    await openLocationSettings?.(settingsPage);
+  if (
+    await offer(
+      purpose,
+      obstacle.title,
+      obstacle.message,
+      canOpenLocationSettings ? 'Open settings' : null,
+    )
+  ) {
+    await showLocationSettings(obstacle);
   }
   return false;
 }

@@ -1,0 +1,24 @@
+import type { ActiveRecording } from '@/stores/recordingStore';
+import { useGpsNowMs } from './usePosition';
+
+const SIGNAL_LOST_AFTER_MS = 120_000;
+/** After this long without a fix, speed and signal quality are no longer known. */
+export const FIX_FRESH_FOR_MS = 15_000;
+
+/** The parts of a recording's status that change with time alone. */
+export function useRecordingClock({
+  state,
+  elapsedMs,
+  viewedAtMs,
+  signalAtMs,
+  speedMps,
+}: ActiveRecording) {
+  const nowMs = useGpsNowMs();
+  const isRunning = state === 'recording';
+  const silenceMs = nowMs - signalAtMs;
+  return {
+    elapsedS: (elapsedMs + (isRunning ? Math.max(0, nowMs - viewedAtMs) : 0)) / 1000,
+    speedMps: isRunning && silenceMs < FIX_FRESH_FOR_MS ? speedMps : null,
+    signalLostAtMs: isRunning && silenceMs >= SIGNAL_LOST_AFTER_MS ? signalAtMs : null,
+  };
+}

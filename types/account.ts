@@ -70,5 +70,9 @@ export const receiptSchema = z.object({
 export type Receipt = z.infer<typeof receiptSchema>;
 
 export const userReplySchema = z.object({ user: userSchema });
-export const sessionReplySchema = z.object({ token: z.string(), user: userSchema });
+export const sessionReplySchema = z.object({
+  token: z.string(),
+  user: userSchema,
+  isNewAccount: z.boolean(),
+});
 export type SessionReply = z.infer<typeof sessionReplySchema>;

@@ -1,3 +1,7 @@
+import { usePaywallStore } from '@/stores/paywallStore';
+import { PaywallDrawer } from './PaywallDrawer';
+
 export function PaywallHost() {
-  return null;
+  const lock = usePaywallStore((paywall) => paywall.lock);
+  return lock && <PaywallDrawer lock={lock} />;
 }

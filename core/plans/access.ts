@@ -24,10 +24,6 @@ export function hasActiveAddon(user: Holder, nowMs: number): boolean {
   return user !== null && user.frenchAddon && isAhead(user.frenchAddonExpiresAt, nowMs);
 }
 
-export function ownsActiveDuo(user: User | null, nowMs: number): boolean {
-  return user?.plan === 'duo' && user.duoOwnerId === null && hasActivePlan(user, nowMs);
-}
-
 const FEATURE_REQUIREMENTS: Record<Feature, Requirement> = {
   record: 'paid',
   follow: 'paid',

@@ -1,5 +1,5 @@
 import type { FastifyRequest } from 'fastify';
-import { ownsActiveDuo } from '@/core/plans/access';
+import { ownsProduct } from '@/core/plans/products';
 import type { Api, ServerContext } from '@/server/context';
 import { HttpError, invalidInput } from '@/server/errors';
 import { accountChangeSchema, addressSchema, userReplySchema } from '@/types/account';
@@ -90,7 +90,7 @@ async function invitePartner(context: ServerContext, request: FastifyRequest, em
     'partner_exists',
     'Duo has one partner. Remove yours first.',
   );
-  if (!ownsActiveDuo(owner, now().getTime())) {
+  if (!ownsProduct(owner, 'duo', now().getTime())) {
     throw new HttpError(403, 'plan_required', 'Inviting a partner needs a Duo plan of your own.');
   }
   if (email === owner.email) throw invalidInput('Enter your partner’s address, not your own.');

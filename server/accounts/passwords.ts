@@ -25,7 +25,7 @@ export async function signUp(
         'This address already has an account. Sign in, or ask for a sign-in link.',
       );
     }
-    return openSession(tx, created.id, 'password', now());
+    return { ...(await openSession(tx, created.id, 'password', now())), isNewAccount: true };
   });
 }
 
@@ -47,7 +47,7 @@ export async function signIn(
       .forShare()
       .executeTakeFirst();
     if (!unchanged) throw refusal;
-    return openSession(tx, user.id, 'password', context.now());
+    return { ...(await openSession(tx, user.id, 'password', context.now())), isNewAccount: false };
   });
 }
 

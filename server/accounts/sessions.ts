@@ -15,7 +15,7 @@ export async function openSession(
   userId: string,
   openedWith: SessionRow['opened_with'],
   now: Date,
-): Promise<SessionReply> {
+): Promise<Omit<SessionReply, 'isNewAccount'>> {
   const token = newToken();
   await db
     .insertInto('sessions')

@@ -43,12 +43,13 @@ export function redeemLink(
       );
     }
 
+    const created_at = now();
     // The empty update returns, and locks, an account that already exists.
     const user = await tx
       .insertInto('users')
-      .values({ email: link.email, email_proved_at: now(), created_at: now() })
+      .values({ email: link.email, email_proved_at: created_at, created_at })
       .onConflict((conflict) => conflict.column('email').doUpdateSet({ email: link.email }))
-      .returning(['id', 'email_proved_at'])
+      .returning(['id', 'email_proved_at', 'created_at'])
       .executeTakeFirstOrThrow();
 
     if (user.email_proved_at === null) {
@@ -60,7 +61,8 @@ export function redeemLink(
         .where('id', '=', user.id)
         .execute();
     }
-    return openSession(tx, user.id, 'link', now());
+    const isNewAccount = user.created_at.getTime() === created_at.getTime();
+    return { ...(await openSession(tx, user.id, 'link', now())), isNewAccount };
   });
 }
 

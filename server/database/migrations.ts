@@ -1,20 +1,14 @@
-import { Migrator, sql, type Kysely, type Migration } from 'kysely';
+import { Migrator, type Migration } from 'kysely';
 import { createAccountTables } from '@/server/accounts/accountTables';
 import { createRegionTables } from '@/server/regions/regionTables';
 import { createSyncTables } from '@/server/sync/syncTables';
 import type { Db } from './types';
 
-async function createExtensions(db: Kysely<unknown>): Promise<void> {
-  await sql`create extension if not exists pg_trgm`.execute(db);
-  await sql`create extension if not exists unaccent`.execute(db);
-}
-
 /** Run in the order of their names. A released one is never edited: add the next. */
 const MIGRATIONS: Record<string, Migration> = {
-  '001-extensions': { up: createExtensions },
-  '002-accounts': { up: createAccountTables },
-  '003-sync': { up: createSyncTables },
-  '004-regions': { up: createRegionTables },
+  '001-accounts': { up: createAccountTables },
+  '002-sync': { up: createSyncTables },
+  '003-regions': { up: createRegionTables },
 };
 
 /** Kysely runs them in one transaction under an advisory lock, so instances can start together. */

@@ -24,14 +24,19 @@ export interface RequestOptions<Reply> {
   asUserId?: string;
   /** Sends no token, so that a 401 says nothing about the session. */
   isAnonymous?: boolean;
+  /** Sent in place of the session's token, and a 401 says nothing about the session either. */
+  token?: string;
   /** On a 403 the paywall opens and names this. */
   paywallTitle?: string;
 }
 
 /** For requests to our own server that do not go through `request`, such as tiles. */
 export function authHeaders(): Record<string, string> {
-  const session = currentSession();
-  return session ? { Authorization: `Bearer ${session.token}` } : {};
+  return bearerHeader(currentSession()?.token);
+}
+
+function bearerHeader(token: string | undefined): Record<string, string> {
+  return token ? { Authorization: `Bearer ${token}` } : {};
 }
 
 /** Calls the API. Every failure is an ApiError whose message can be shown to the user. */
@@ -39,12 +44,12 @@ export async function request<Reply = void>(
   path: string,
   options: RequestOptions<Reply> = {},
 ): Promise<Reply> {
-  const session = options.isAnonymous ? null : currentSession();
+  const session = options.isAnonymous || options.token ? null : currentSession();
   if (options.asUserId !== undefined && session?.userId !== options.asUserId) {
     throw new ApiError(401, 'signed_out', 'Sign in to continue.');
   }
 
-  const { status, text } = await exchange(path, options);
+  const { status, text } = await exchange(path, options.token ?? session?.token, options);
   if (status >= 200 && status < 300) {
     if (!options.reply) return undefined as Reply;
     const reply = readJson(text, options.reply);
@@ -68,7 +73,7 @@ export async function request<Reply = void>(
   throw new ApiError(status, refusal.code, refusal.message);
 }
 
-async function exchange(path: string, options: RequestOptions<unknown>) {
+async function exchange(path: string, token: string | undefined, options: RequestOptions<unknown>) {
   const { method = 'GET', query = {}, body, signal, deadlineMs = DEADLINE_MS } = options;
   const search = Object.entries(query)
     .flatMap(([name, value]) => (value === undefined ? [] : `${name}=${encodeURIComponent(value)}`))
@@ -88,7 +93,7 @@ async function exchange(path: string, options: RequestOptions<unknown>) {
     const response = await fetch(`${SERVER_URL}${path}${search && `?${search}`}`, {
       method,
       headers: {
-        ...(options.isAnonymous ? {} : authHeaders()),
+        ...bearerHeader(token),
         ...(payload && { 'Content-Type': payload.contentType }),
       },
       body: payload?.content as BodyInit | undefined,

@@ -41,3 +41,14 @@ export function expireSession(refused: Session): void {
   useAccountStore.setState({ needsSignIn: true });
   openScreen('SignIn');
 }
+
+/** Stops further requests as the user. Returns the way to allow them again. */
+export function suspendSession(): () => void {
+  const session = currentSession();
+  useSessionStore.setState({ session: null });
+  return () => {
+    if (!currentSession() && useAccountStore.getState().user?.id === session?.userId) {
+      useSessionStore.setState({ session });
+    }
+  };
+}

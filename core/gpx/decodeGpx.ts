@@ -23,21 +23,15 @@ export function checkGpxSize(sizeBytes: number): void {
   }
 }
 
-/** The name of the first element, past the declaration, comments and a document type. */
+/** The root's name, past the declaration and any comments. A document type gives it too. */
 function rootName(text: string): string | undefined {
-  const next = /\s*<(\?|!--|!|[^\s<>/]+)/y;
+  const next = /\s*<(?:(\?)|(!--)|(?:!DOCTYPE\s+)?([^\s<>/[]+))/y;
   for (let match = next.exec(text); match; match = next.exec(text)) {
-    const opening = match[1]!;
-    if (!/^[?!]/.test(opening)) return opening;
-    const end =
-      opening === '!' ? /[>[]/g : opening === '?' ? /\?>/g : /-->/g; // prettier-ignore
-    end.lastIndex = next.lastIndex;
-    const found = end.exec(text);
-    if (!found) return undefined;
-    if (found[0] === '[') {
-      throw new GpxError('This file declares XML entities, which GPX does not use.');
-    }
-    next.lastIndex = end.lastIndex;
+    if (match[3]) return match[3];
+    const closing = match[1] ? '?>' : '-->';
+    const end = text.indexOf(closing, next.lastIndex);
+    if (end === -1) break;
+    next.lastIndex = end + closing.length;
   }
   return undefined;
 }

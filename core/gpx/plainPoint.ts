@@ -2,15 +2,17 @@ import type { PointRun } from './PointRun';
 
 const SPACE = '[ \\t\\r\\n]*';
 const NUMBER = '([-\\d.]+)';
+const HEIGHT = '([-\\d.]*)';
 const NAME = '[A-Za-z][\\w.-]*(?::[A-Za-z][\\w.-]*)?';
+const ATTRIBUTE = '(?: (?:xmlns:\\w+|href|xmlns)="[^<>"]*")';
 const EXTRA_DEPTH = 4;
 const CAPTURES_BEFORE_EXTRAS = 7;
 
-/** A well-formed element without attributes. Every repeat is bounded, to spare the regex stack. */
+/** A well-formed element with one attribute at most. Every repeat is bounded, to spare the regex stack. */
 function extraElement(depth: number): string {
   const name = `\\${CAPTURES_BEFORE_EXTRAS + depth}`;
   const children = depth < EXTRA_DEPTH ? `(?:${extraElement(depth + 1)}${SPACE}){0,32}` : '';
-  return `<(?!constructor|prototype)(${NAME})(?:>[^<]*${children}</${name}>| ?/>)`;
+  return `<(?!constructor|prototype)(${NAME})${ATTRIBUTE}?(?:>[^<]*${children}</${name}>| ?/>)`;
 }
 
 /**
@@ -25,9 +27,9 @@ export function plainPointPattern(prefix: string, tag: string): RegExp {
   return new RegExp(
     `${SPACE}<${prefix}${tag}${sameQuotes}${SPACE}` +
       `(?:lat${coordinate}${SPACE}lon${coordinate}|lon${coordinate}${SPACE}lat${coordinate})${SPACE}` +
-      `(?:/>|>${SPACE}${child('ele', NUMBER)}${child('time', '([\\w:.+-]*)')}` +
+      `(?:/>|>${SPACE}${child('ele', HEIGHT)}${child('time', '([\\w:.+-]*)')}` +
       // Some apps write the height after the time.
-      `${child('ele', NUMBER)}` +
+      `${child('ele', HEIGHT)}` +
       `(?:(?!<(?:[\\w.-]+:)?(?:ele|time)\\b)${extraElement(1)}${SPACE}){0,32}</${prefix}${tag}>)`,
     'y',
   );

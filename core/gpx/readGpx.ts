@@ -12,6 +12,10 @@ import { nameFrom } from './xmlText';
 
 type RunsOf = (parent: XmlElement, tag: string) => PointRun[];
 
+const ROOT_END = /<\/([\w-]+:)?gpx\s*>|<([\w-]+:)?gpx\b[^<>]*\/>/;
+/** Leaves room for comments after the root. */
+const TAIL_CHARS = 4096;
+
 const hasPoints = (runs: PointRun[]) => runs.some((run) => run.points.length > 0);
 
 function joinSegments(segments: PointRun[][]) {
@@ -81,8 +85,7 @@ export function contentOf(document: XmlElement, runsOf: RunsOf): GpxContent {
 /** Cuts off the padding that memory cards and DOS leave after the last tag. */
 function untilLastTag(text: string): string {
   const end = text.lastIndexOf('>') + 1;
-  const isClosed = /gpx\s*>/.test(text.slice(text.lastIndexOf('</'))) || !text.includes('</');
-  if (!isClosed || /[^\s\0\x1a]/.test(text.slice(end))) {
+  if (!ROOT_END.test(text.slice(Math.max(0, end - TAIL_CHARS), end))) {
     throw new GpxError(
       'This file is truncated: it stops before its end. Download or copy it again.',
     );

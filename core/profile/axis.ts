@@ -10,7 +10,7 @@ const multiples = (step: number, first: number, last: number) =>
 /** Round values from zero up to the length. */
 export function ticksWithin(length: number, maxParts: number): number[] {
   const step = roundStep(length, maxParts);
-  return multiples(step, 0, Math.floor(length / step));
+  return multiples(step, 0, Math.floor(length / step + 1e-9));
 }
 
 /** Round values that enclose the range. `minSpan` keeps a flat walk from looking like the Alps. */

@@ -6,6 +6,7 @@ import { PaperProvider } from 'react-native-paper';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { PaywallHost } from '@/components/account/PaywallHost';
 import { ImportHost } from '@/components/library/ImportHost';
+import { OtherTabNotice } from '@/components/sync/OtherTabNotice';
 import { FailureView } from '@/components/ui/ErrorBoundary';
 import { FeedbackHost } from '@/components/ui/FeedbackHost';
 import { Icon, type IconName } from '@/components/ui/Icon';
@@ -37,12 +38,14 @@ export function App() {
         <PaperProvider theme={paperTheme} settings={paperSettings}>
           <StatusBar style="dark" />
           {launch === 'pending' ? (
-            <ActivityIndicator
-              aria-label="Starting"
-              size="large"
-              color={colors.blue}
-              style={styles.fill}
-            />
+            <OtherTabNotice>
+              <ActivityIndicator
+                aria-label="Starting"
+                size="large"
+                color={colors.blue}
+                style={styles.fill}
+              />
+            </OtherTabNotice>
           ) : launch === 'done' ? (
             <>
               <AppNavigator />

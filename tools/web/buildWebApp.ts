@@ -44,6 +44,7 @@ export function buildWebApp(webDir: string): void {
   const built = path.join(webDir, 'sw.js');
   if (existsSync(built) && readFileSync(built, 'utf8').startsWith(header)) return;
 
+  console.log('Building the web app. The first time takes a minute or two.');
   const draft = `${webDir}.building`;
   execFileSync(
     process.execPath,

@@ -1,0 +1,58 @@
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import { useState } from 'react';
+import { GuidanceView } from '@/components/follow/GuidanceView';
+import { StartView } from '@/components/follow/StartView';
+import { Page } from '@/components/ui/Page';
+import { Skeleton, StateView } from '@/components/ui/StateView';
+import { useRecord } from '@/hooks/useLibrary';
+import { closeScreen } from '@/services/navigation';
+import { useFollowStore } from '@/stores/followStore';
+import type { StackParams } from '@/types/navigation';
+import type { LineKind } from '@/types/records';
+
+function BeforeStart({ kind, id }: StackParams['Follow']) {
+  const { data: record, isLoading, error, reload } = useRecord<LineKind>(kind, id);
+  if (record && record.distanceM > 0) return <StartView kind={kind} record={record} />;
+  return (
+    <Page title="Follow" onBack={closeScreen}>
+      {isLoading ? (
+        <Skeleton />
+      ) : error ? (
+        <StateView
+          icon="error-outline"
+          message={error}
+          action={{ label: 'Try again', onPress: reload }}
+        />
+      ) : (
+        <StateView
+          icon="wrong-location"
+          message={
+            record
+              ? `This ${kind} has no length, so there is nothing to follow.`
+              : `This ${kind} is no longer in your library.`
+          }
+        />
+      )}
+    </Page>
+  );
+}
+
+export function FollowScreen({
+  route: { params },
+  navigation,
+}: NativeStackScreenProps<StackParams, 'Follow'>) {
+  const current = useFollowStore((state) => state.following);
+  // Kept, so that the start drawer does not flash up while the screen slides away after Exit.
+  const [last, setLast] = useState(current);
+  if (current && current !== last) setLast(current);
+  const following = current ?? (navigation.isFocused() ? null : last);
+
+  if (following?.session.routeId === params.id) return <GuidanceView following={following} />;
+  return (
+    <BeforeStart
+      key={params.id}
+      kind={params.kind === 'track' ? 'track' : 'route'}
+      id={params.id}
+    />
+  );
+}

@@ -13,6 +13,8 @@ export const OUTDOOR_LAYER = {
   urlTemplate: '/tiles/outdoor/{z}/{x}/{y}',
   minZoom: 6,
   maxZoom: 17,
+  tileSizePx: 512 as const,
+  coverageNote: 'The regions that this server holds',
   attribution: OSM_CREDIT,
   offlineAllowed: true,
 };

@@ -69,6 +69,11 @@ export interface ZoomRange {
   maxZoom: number;
 }
 
+export interface TileValidators {
+  etag: string | null;
+  lastModified: string | null;
+}
+
 /** Where tile images live: files on a phone, IndexedDB in a browser. */
 export interface TileFiles {
   /** Each image appears whole or not at all. */

@@ -2,7 +2,7 @@ import type { Bounds, LatLon } from './geo';
 import type { ZoomRange } from './layers';
 
 /** What a download that is not paused by its user is waiting for. */
-export type RegionHold = 'connection' | 'wifi' | 'plan' | 'provider' | 'permission';
+export type RegionHold = 'connection' | 'wifi' | 'plan' | 'signIn' | 'provider' | 'permission';
 
 export interface OfflineRegion extends ZoomRange {
   id: string;

@@ -1,0 +1,94 @@
+import type { Map as MapLibre } from 'maplibre-gl';
+import { useEffect, useEffectEvent } from 'react';
+import { TILE_SIZE_PX } from '@/core/geo/mercator';
+import { useCanFetch, useMapLayers } from '@/hooks/useMapLayers';
+import { watchTileArrivals } from '@/services/tiles/TileViewService';
+import { useLayerStore } from '@/stores/layerStore';
+import { GRID_TILE_BASE64 } from '@/style/gridTile';
+import type { MapViewport } from '@/types/geo';
+import type { MapLayer, TileAddress } from '@/types/layers';
+import { storedTilesUrl } from './webTileProtocol';
+
+/** From the bottom up, beneath every other layer of the map. */
+const SLOTS = ['grid', 'base', 'overlay'] as const;
+type Slot = (typeof SLOTS)[number];
+/** Lets a stand-in finish loading, since MapLibre refreshes only tiles that have. */
+const REFRESH_MS = 300;
+
+function layerAbove(map: MapLibre, slot: Slot): string | undefined {
+  const beneath: readonly string[] = SLOTS.slice(0, SLOTS.indexOf(slot));
+  return map.getLayersOrder().find((id) => !beneath.includes(id));
+}
+
+/** A map that has been removed has no style left, and nothing to clean up. */
+const isAlive = (map: MapLibre) => Boolean(map.style);
+
+async function addGrid(map: MapLibre): Promise<void> {
+  const image = new Image();
+  image.src = `data:image/png;base64,${GRID_TILE_BASE64}`;
+  await image.decode();
+  if (!isAlive(map) || map.hasImage('grid')) return;
+  map.addImage('grid', image);
+  map.addLayer(
+    { id: 'grid', type: 'background', paint: { 'background-pattern': 'grid' } },
+    layerAbove(map, 'grid'),
+  );
+}
+
+function useRasterLayer(
+  map: MapLibre | null,
+  slot: Slot,
+  layer: MapLayer | undefined,
+  opacity: number,
+) {
+  const canFetch = useCanFetch(layer);
+  const currentOpacity = useEffectEvent(() => opacity);
+
+  useEffect(() => {
+    if (!map || !layer) return;
+    map.addSource(slot, {
+      type: 'raster',
+      tiles: [storedTilesUrl(layer.id)],
+      tileSize: TILE_SIZE_PX,
+      minzoom: layer.minZoom,
+      maxzoom: layer.maxZoom,
+    });
+    const paint = { 'raster-opacity': currentOpacity(), 'raster-fade-duration': 0 };
+    map.addLayer({ id: slot, type: 'raster', source: slot, paint }, layerAbove(map, slot));
+
+    let arrived: TileAddress[] = [];
+    let timer: ReturnType<typeof setTimeout> | undefined;
+    const stopWatching = watchTileArrivals((tile) => {
+      if (tile.layerId !== layer.id) return;
+      arrived.push(tile);
+      timer ??= setTimeout(() => {
+        map.refreshTiles(slot, arrived);
+        [arrived, timer] = [[], undefined];
+      }, REFRESH_MS);
+    });
+    return () => {
+      stopWatching();
+      clearTimeout(timer);
+      if (isAlive(map)) map.removeLayer(slot).removeSource(slot);
+    };
+  }, [map, slot, layer]);
+
+  useEffect(() => {
+    if (map?.getLayer(slot)) map.setPaintProperty(slot, 'raster-opacity', opacity);
+  }, [map, slot, opacity]);
+
+  useEffect(() => {
+    if (canFetch && map?.getSource(slot)) map.refreshTiles(slot);
+  }, [map, slot, canFetch]);
+}
+
+/** The grid, the base layer and the overlay, all read through the tile store. */
+export function useWebTileLayers(map: MapLibre | null, viewport: MapViewport): void {
+  const { base, overlay } = useMapLayers(viewport);
+  const overlayOpacity = useLayerStore((state) => state.overlayOpacity);
+  useEffect(() => {
+    if (map) void addGrid(map);
+  }, [map]);
+  useRasterLayer(map, 'base', base, 1);
+  useRasterLayer(map, 'overlay', overlay, overlayOpacity);
+}

@@ -1,0 +1,27 @@
+import { createStore, delMany, get, setMany } from 'idb-keyval';
+import { tileKey } from '@/core/tiles/grid';
+import type { LayerTile, TileFiles } from '@/types/layers';
+
+const images = createStore('outdoor-gps-tiles', 'images');
+
+const read = async (tile: LayerTile) => (await get<Uint8Array>(tileKey(tile), images)) ?? null;
+
+export const tileFiles: TileFiles = {
+  write: (entries) =>
+    setMany(
+      entries.map(({ tile, image }) => [tileKey(tile), image]),
+      images,
+    ),
+  read,
+  sizeOf: async (tile) => (await read(tile))?.length ?? 0,
+  remove: (tiles) => delMany(tiles.map(tileKey), images),
+  async freeBytes() {
+    const { quota = Infinity, usage = 0 } = await navigator.storage.estimate();
+    return quota - usage;
+  },
+};
+
+/** Asks the browser not to clear our storage when its disk runs low. */
+export async function keepTilesForGood(): Promise<void> {
+  await navigator.storage.persist();
+}

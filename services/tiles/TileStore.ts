@@ -1,0 +1,244 @@
+import PQueue from 'p-queue';
+import { CACHE_MAX_BYTES, ENLARGE_MAX_LEVELS } from '@/config/tiles';
+import { ancestorOf, tileKey } from '@/core/tiles/grid';
+import { wholeImageType } from '@/core/tiles/images';
+import type { LayerTotal } from '@/core/tiles/regionPlan';
+import type { QueuedDatabase } from '@/services/database/QueuedDatabase';
+import type { LayerTile, TileFiles } from '@/types/layers';
+import type { Sql } from '@/types/sql';
+import {
+  AMONG_ADDRESSES,
+  asAddresses,
+  columnsHolding,
+  deleteTiles,
+  markInFlux,
+  markSettled,
+  type NewTileRow,
+  selectTiles,
+  TILE_ADDRESS,
+  type TileRow,
+  upsertTiles,
+} from './tileRows';
+
+/** Small, since the recorder writes to the same database and files are deleted synchronously. */
+const EVICTION_BATCH = 100;
+/** Writes that nobody is looking at wait this long to share one transaction. */
+const GATHER_MS = 60;
+const LAST_USED_STEP_MS = 60_000;
+/** Android enlarges a tile by at most this many levels. */
+const REGION_ENLARGE_MAX_LEVELS = 8;
+
+interface Batch {
+  saves: { row: NewTileRow; image: Uint8Array | null }[];
+  used: LayerTile[];
+  written: Promise<void>;
+  writeNow: () => void;
+}
+
+interface TileStoreOptions {
+  database: QueuedDatabase;
+  files: TileFiles;
+  now: () => number;
+  cacheMaxBytes?: number;
+}
+
+/** Keeps images and their rows in step, whenever the app is killed, and the cache under its cap. */
+export class TileStore {
+  /** One change of files at a time, or an eviction could delete a file that was just written. */
+  private readonly changes = new PQueue({ concurrency: 1 });
+  private batch: Batch | null = null;
+  /** Called once tiles of a region have been found missing or damaged. */
+  onPinnedLost = () => {};
+
+  constructor(private readonly options: TileStoreOptions) {}
+
+  lookUp(tiles: readonly LayerTile[]): Promise<TileRow[]> {
+    return selectTiles(this.options.database, tiles);
+  }
+
+  /** The tile's row, unless its image has gone from under it. */
+  async find(tile: LayerTile): Promise<TileRow | undefined> {
+    const [row] = await this.lookUp([tile]);
+    if (!row || (await this.isIntact(row))) return row;
+    await this.changes.add(() => this.settle([tile]));
+    return (await this.lookUp([tile]))[0];
+  }
+
+  read(tile: LayerTile): Promise<Uint8Array | null> {
+    return this.options.files.read(tile);
+  }
+
+  /** The deepest stored tile that may be enlarged in this one's place. */
+  async findStandIn(tile: LayerTile): Promise<LayerTile | undefined> {
+    const ancestors = Array.from(
+      { length: Math.min(tile.z, REGION_ENLARGE_MAX_LEVELS) },
+      (_, above) => ({ ...tile, ...ancestorOf(tile, tile.z - above - 1) }),
+    );
+    const [standIn] = await this.options.database.all<LayerTile>(
+      `SELECT ${TILE_ADDRESS} FROM tiles WHERE ${AMONG_ADDRESSES} AND bytes > 0 AND (z >= ? OR z IN
+         (SELECT (SELECT max_zoom FROM regions WHERE id = c.region_id) FROM ${columnsHolding('tiles')}))
+       ORDER BY z DESC LIMIT 1`,
+      [asAddresses(ancestors), tile.z - ENLARGE_MAX_LEVELS],
+    );
+    return standIn;
+  }
+
+  /** With no image, records "no tile here". Resolves once the tile would survive a kill. */
+  save(row: NewTileRow, image: Uint8Array | null, isUrgent: boolean): Promise<void> {
+    const batch = this.openBatch();
+    batch.saves.push({ row, image });
+    if (isUrgent) batch.writeNow();
+    return batch.written;
+  }
+
+  async renew({ layerId, z, x, y }: LayerTile, freshUntilMs: number): Promise<void> {
+    await this.options.database.run(
+      'UPDATE tiles SET fresh_until = ? WHERE layer_id = ? AND z = ? AND x = ? AND y = ?',
+      [freshUntilMs, layerId, z, x, y],
+    );
+  }
+
+  async markUsed(row: TileRow): Promise<void> {
+    if (row.isPinned || this.options.now() - row.lastUsedMs < LAST_USED_STEP_MS) return;
+    const batch = this.openBatch();
+    batch.used.push(row);
+    await batch.written;
+  }
+
+  async discard(tiles: LayerTile[]): Promise<void> {
+    if (tiles.length > 0) await this.changes.add(() => this.remove(async () => tiles));
+  }
+
+  /** Finishes what a kill cut short. Its cost does not depend on how many tiles are stored. */
+  async recover(): Promise<void> {
+    await this.changes.add(async () =>
+      this.settle(await this.options.database.all(`SELECT ${TILE_ADDRESS} FROM tiles_in_flux`)),
+    );
+    await this.dropReleased();
+  }
+
+  /** Removes the tiles of deleted regions, which are marked as last used at time 0. */
+  dropReleased(): Promise<void> {
+    return this.evictUsedUntil(0);
+  }
+
+  clearCache(): Promise<void> {
+    return this.evictUsedUntil(Number.MAX_SAFE_INTEGER);
+  }
+
+  async cacheBytes(): Promise<number> {
+    const [total] = await this.options.database.all<{ bytes: number }>(
+      'SELECT total(bytes) AS bytes FROM tile_totals WHERE pinned = 0',
+    );
+    return total!.bytes;
+  }
+
+  layerTotals(): Promise<LayerTotal[]> {
+    return this.options.database.all(`SELECT layer_id AS layerId, sum(images) AS images,
+      sum(bytes) AS bytes FROM tile_totals GROUP BY layer_id`);
+  }
+
+  freeBytes(): Promise<number> {
+    return this.options.files.freeBytes();
+  }
+
+  private async isIntact(row: TileRow): Promise<boolean> {
+    return row.bytes === 0 || (await this.options.files.sizeOf(row)) === row.bytes;
+  }
+
+  private openBatch(): Batch {
+    if (this.batch) return this.batch;
+    let writeNow!: () => void;
+    const due = new Promise<void>((resolve) => (writeNow = resolve));
+    const timer = setTimeout(writeNow, GATHER_MS);
+    const written = due.then(() => {
+      clearTimeout(timer);
+      return this.changes.add(() => {
+        this.batch = null;
+        return this.write(batch);
+      });
+    });
+    const batch: Batch = { saves: [], used: [], written, writeNow };
+    return (this.batch = batch);
+  }
+
+  private async write({ saves, used }: Batch): Promise<void> {
+    const { database, files, now, cacheMaxBytes = CACHE_MAX_BYTES } = this.options;
+    const rows = saves.map(({ row }) => row);
+    const images = saves.flatMap(({ row, image }) => (image ? [{ tile: row, image }] : []));
+    if (images.length > 0) {
+      await markInFlux(database, rows);
+      await files.write(images);
+    }
+    await database.transaction(async (sql) => {
+      await upsertTiles(sql, rows, now());
+      await markSettled(sql, rows);
+      if (used.length === 0) return;
+      await sql.run(`UPDATE tiles SET last_used = ? WHERE ${AMONG_ADDRESSES}`, [
+        now(),
+        asAddresses(used),
+      ]);
+    });
+    let excessBytes = (await this.cacheBytes()) - cacheMaxBytes;
+    let evicted = 1;
+    while (excessBytes > 0 && evicted > 0) {
+      evicted = await this.evictOldest(Number.MAX_SAFE_INTEGER, ({ bytes }) => {
+        const isNeeded = excessBytes > 0;
+        excessBytes -= bytes;
+        return isNeeded;
+      });
+    }
+  }
+
+  private async evictUsedUntil(lastUsedMs: number): Promise<void> {
+    let evicted = 1;
+    while (evicted > 0) {
+      evicted = await this.changes.add(() => this.evictOldest(lastUsedMs, () => true));
+    }
+  }
+
+  private evictOldest(lastUsedMs: number, takes: (row: { bytes: number }) => boolean) {
+    return this.remove(async (sql) => {
+      const oldest = await sql.all<LayerTile & { bytes: number }>(
+        `SELECT ${TILE_ADDRESS}, bytes FROM tiles WHERE pinned = 0 AND last_used <= ?
+         ORDER BY last_used LIMIT ${EVICTION_BATCH}`,
+        [lastUsedMs],
+      );
+      return oldest.filter(takes);
+    });
+  }
+
+  /** Chooses and deletes in one transaction, so that no tile can be pinned in between. */
+  private async remove(choose: (sql: Sql) => Promise<LayerTile[]>): Promise<number> {
+    const { database, files } = this.options;
+    const tiles = await database.transaction(async (sql) => {
+      const chosen = await choose(sql);
+      if (chosen.length > 0) await deleteTiles(sql, chosen);
+      return chosen;
+    });
+    if (tiles.length === 0) return 0;
+    await files.remove(tiles);
+    await markSettled(database, tiles);
+    return tiles.length;
+  }
+
+  /** Makes each tile's row and file agree again. */
+  private async settle(tiles: LayerTile[]): Promise<void> {
+    if (tiles.length === 0) return;
+    const { database, files, now } = this.options;
+    const rows = new Map((await this.lookUp(tiles)).map((row) => [tileKey(row), row]));
+    const kept: TileRow[] = [];
+    const lost: LayerTile[] = [];
+    for (const tile of tiles) {
+      const row = rows.get(tileKey(tile));
+      const image = row && (await files.read(tile));
+      // A whole image of another size is a replacement that arrived just before the kill.
+      if (image && wholeImageType(image)) kept.push({ ...row, bytes: image.length });
+      else if (row?.bytes !== 0) lost.push(tile);
+    }
+    await upsertTiles(database, kept, now());
+    await this.remove(async () => lost);
+    await markSettled(database, tiles);
+    if (lost.some((tile) => rows.get(tileKey(tile))?.isPinned)) this.onPinnedLost();
+  }
+}

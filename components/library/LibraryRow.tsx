@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { ACTIVITY_GLYPHS, Icon, type IconName, MARKER_GLYPHS } from '@/components/ui/Icon';
 import { ListRow } from '@/components/ui/ListRow';
 import type { Units } from '@/config/choices';
+import { decimalText } from '@/core/coordinates/positionText';
 import { dateOf } from '@/core/library/arrange';
 import { LINE_COLORS } from '@/hooks/useSavedShapes';
 import { openScreen } from '@/services/navigation';
@@ -28,10 +29,7 @@ function lookOf(item: SummaryOf<RecordKind>, units: Units): RowLook {
     return {
       icon: MARKER_GLYPHS[item.icon],
       color: item.color,
-      facts: [
-        `${item.lat.toFixed(5)}, ${item.lon.toFixed(5)}`,
-        item.ele != null && heightText(item.ele, units),
-      ],
+      facts: [decimalText(item), item.ele != null && heightText(item.ele, units)],
       open: () => showMarker(id),
     };
   }

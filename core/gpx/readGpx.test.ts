@@ -119,6 +119,7 @@ describe('values', () => {
     ['Bed & Breakfast', 'Bed & Breakfast'],
     ['Col <![CDATA[<du> &amp;]]> Lac', 'Col <du> &amp; Lac'],
     ['\n  Two\n  lines\x00\x07', 'Two lines'],
+    ['Col\u00a0du\u202fLac', 'Col du Lac'],
     [' ', null],
     ['x'.repeat(58) + '🏔🏔', `${'x'.repeat(58)}…`],
   ])('the name %j reads as %j', (text, name) => {

@@ -7,12 +7,5 @@ export function xmlSafe(text: string): string {
 
 /** One line within the limit, or null where nothing is left. */
 export function nameFrom(text: string, maxChars: number): string | null {
-  return (
-    shorten(
-      xmlSafe(text)
-        .replace(/[\t\n\r ]+/g, ' ')
-        .trim(),
-      maxChars,
-    ) || null
-  );
+  return shorten(xmlSafe(text).replace(/\s+/g, ' ').trim(), maxChars) || null;
 }

@@ -47,7 +47,7 @@ export function MapRenderer({ ref, ...props }: MapRendererProps) {
   const container = useRef<HTMLDivElement>(null);
   const instance = useRef<MapLibre | null>(null);
   const [map, setMap] = useState<MapLibre | null>(null);
-  useWebTileLayers(map);
+  useWebTileLayers(map, props.viewport);
 
   useImperativeHandle(ref, () => ({
     setCamera(camera, isAnimated) {

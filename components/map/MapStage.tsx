@@ -211,7 +211,7 @@ function SizedStage({ ref, size, ...props }: MapStageProps & { size: Size }) {
               />
             )}
             <ScaleBar camera={viewport} />
-            <LayerCredit />
+            <LayerCredit viewport={viewport} />
           </View>
           {hasRoom && (
             <View style={styles.buttons}>

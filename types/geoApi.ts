@@ -23,8 +23,8 @@ export const PLACE_KINDS = [
 ] as const;
 export type PlaceKind = (typeof PLACE_KINDS)[number];
 
-export const placeSchema = pointSchema.extend({ name: z.string(), kind: z.enum(PLACE_KINDS) });
-export type Place = z.infer<typeof placeSchema>;
+export const foundPlaceSchema = pointSchema.extend({ name: z.string(), kind: z.enum(PLACE_KINDS) });
+export type FoundPlace = z.infer<typeof foundPlaceSchema>;
 
 /** Unlike coercion, this refuses an empty value instead of reading it as 0. */
 const numberTextSchema = z.string().trim().min(1).transform(Number);
@@ -40,7 +40,7 @@ export const searchQuerySchema = z.object({
     .transform(([lat, lon]) => ({ lat, lon }))
     .optional(),
 });
-export const searchReplySchema = z.object({ results: z.array(placeSchema) });
+export const searchReplySchema = z.object({ results: z.array(foundPlaceSchema) });
 
 export const snapRequestSchema = z.object({
   activity: activitySchema,

@@ -15,14 +15,12 @@ export type TrailGrade = z.infer<typeof trailGradeSchema>;
 export const legModeSchema = z.enum(['freehand', 'trail']);
 export type LegMode = z.infer<typeof legModeSchema>;
 
-export const LEG_PROBLEM_MAX_CHARS = 200;
-
 /** How the stretch ending at `endIndex` was drawn, so that a saved route can be edited again. */
 export const routeLegSchema = z.object({
   endIndex: z.int().nonnegative(),
   mode: legModeSchema,
   grade: trailGradeSchema.optional(),
-  /** Why a leg that was meant to follow trails is straight. */
-  problem: z.string().max(LEG_PROBLEM_MAX_CHARS).optional(),
+  /** The leg was meant to follow trails, but is straight. */
+  isUnsnapped: z.boolean().optional(),
 });
 export type RouteLeg = z.infer<typeof routeLegSchema>;

@@ -1,9 +1,9 @@
 import { shorten } from '@/core/text';
 import type { OsmFeature, PolygonRings, Position, Tags } from '@/server/regions/osm/features';
 import { crossingsOf, ringArea } from '@/server/regions/osm/multipolygon';
-import type { Place, PlaceKind } from '@/types/geoApi';
+import type { FoundPlace, PlaceKind } from '@/types/geoApi';
 
-export interface IndexedPlace extends Place {
+export interface IndexedPlace extends FoundPlace {
   /** From 0 to 1. */
   importance: number;
   otherNames: string[];
@@ -50,7 +50,7 @@ function kindOf(tags: Tags): PlaceKind | undefined {
 }
 
 /** Heights are mapped as "2943", "2943,5 m" or "9655 ft". Anything else counts as unknown. */
-function taggedHeightM({ ele = '' }: Tags): number | null {
+export function taggedHeightM({ ele = '' }: Tags): number | null {
   const parts = /^(-?\d{1,5}(?:[.,]\d{1,2}|\.\d+)?)\s*(m|ft|')?$/.exec(ele.trim());
   if (!parts) return null;
   const value = Number(parts[1]!.replace(',', '.'));
@@ -59,7 +59,7 @@ function taggedHeightM({ ele = '' }: Tags): number | null {
 }
 
 /** The middle of the widest stretch half-way up, which lies inside even a crescent-shaped lake. */
-function positionInside(rings: PolygonRings): Position {
+export function positionInside(rings: PolygonRings): Position {
   const lats = rings[0]!.map(([, lat]) => lat).sort((a, b) => a - b);
   const lat = (lats[0]! + lats.at(-1)!) / 2;
   const lons = rings.flatMap((ring) => crossingsOf(ring, lat)).sort((a, b) => a - b);

@@ -1,9 +1,9 @@
 import { haversineM } from '@/core/geo/sphere';
 import type { LatLon } from '@/types/geo';
-import type { Place } from '@/types/geoApi';
+import type { FoundPlace } from '@/types/geoApi';
 import { typosTo } from './spelling';
 
-export interface Candidate extends Place {
+export interface Candidate extends FoundPlace {
   words: string;
   importance: number;
 }
@@ -39,7 +39,7 @@ export function rank(
   typedWords: string[],
   near: LatLon | undefined,
   count: number,
-): Place[] {
+): FoundPlace[] {
   const scoreOf = (candidate: Candidate) =>
     nameMatch(typedWords, candidate.words) +
     IMPORTANCE_WEIGHT * candidate.importance -
@@ -48,7 +48,7 @@ export function rank(
     .map((candidate) => ({ candidate, score: scoreOf(candidate) }))
     .sort((a, b) => b.score - a.score || a.candidate.name.localeCompare(b.candidate.name));
 
-  const places: Place[] = [];
+  const places: FoundPlace[] = [];
   for (const { candidate } of ordered) {
     const { name, kind, lat, lon, ele } = candidate;
     const isListed = places.some(

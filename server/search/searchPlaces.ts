@@ -2,7 +2,7 @@ import { sql, type RawBuilder } from 'kysely';
 import { METRES_PER_DEGREE, RADIANS_PER_DEGREE } from '@/core/geo/sphere';
 import type { Db } from '@/server/database/types';
 import type { LatLon } from '@/types/geo';
-import type { Place } from '@/types/geoApi';
+import type { FoundPlace } from '@/types/geoApi';
 import { DISTANCE_WEIGHT, IMPORTANCE_WEIGHT, NEAR_KM, rank, type Candidate } from './ranking';
 import { oneTypoFrom, typosAllowed, typosTo } from './spelling';
 import { cellsAround, TIERS, wordsOf } from './terms';
@@ -109,7 +109,7 @@ async function findAllWords(db: Db, wanted: Wanted[], near: LatLon | undefined) 
   return rarest.uses === 0 ? [] : findCandidates(db, rarest.prefixes, wanted, near);
 }
 
-export async function searchPlaces(db: Db, query: string, near?: LatLon): Promise<Place[]> {
+export async function searchPlaces(db: Db, query: string, near?: LatLon): Promise<FoundPlace[]> {
   const typedWords = wordsOf(query).slice(0, WORDS_MAX);
   if (typedWords.length === 0) return [];
   // "coma pedrosa" may be mapped as "Comapedrosa".

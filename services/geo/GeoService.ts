@@ -7,7 +7,7 @@ import {
   elevationsReplySchema,
   searchReplySchema,
   snapReplySchema,
-  type Place,
+  type FoundPlace,
   type SnapReply,
   type SnapRequest,
 } from '@/types/geoApi';
@@ -60,7 +60,7 @@ export async function fetchPlaces(
   text: string,
   near: LatLon | null,
   signal?: AbortSignal,
-): Promise<Place[]> {
+): Promise<FoundPlace[]> {
   // About a kilometre is enough for ranking, and says less about where the user is.
   const query = {
     q: text,

@@ -1,0 +1,26 @@
+import type { Plan } from '@/core/route/plan';
+import type { Sql } from '@/types/sql';
+
+export interface RouteDraft {
+  plan: Plan;
+  /** The `updatedAt` of the saved route that the draft began from. */
+  basedOn?: string;
+}
+
+const NEW_ROUTE = 'new';
+
+export async function loadDraft(sql: Sql, routeId = NEW_ROUTE): Promise<RouteDraft | null> {
+  const query = 'SELECT content FROM route_drafts WHERE subject = ?';
+  const [row] = await sql.all<{ content: string }>(query, [routeId]);
+  return row ? (JSON.parse(row.content) as RouteDraft) : null;
+}
+
+export async function storeDraft(
+  sql: Sql,
+  draft: RouteDraft | null,
+  routeId = NEW_ROUTE,
+): Promise<void> {
+  await (draft
+    ? sql.run('INSERT OR REPLACE INTO route_drafts VALUES (?, ?)', [routeId, JSON.stringify(draft)])
+    : sql.run('DELETE FROM route_drafts WHERE subject = ?', [routeId]));
+}

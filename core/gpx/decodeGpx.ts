@@ -1,4 +1,4 @@
-import { TextDecoder } from '@exodus/bytes/encoding-lite.js';
+import { TextDecoder } from '@exodus/bytes/encoding.js';
 import { getEncoding } from 'encoding-sniffer/sniffer';
 import { GPX_MAX_BYTES } from '@/config/limits';
 import { GpxError } from './content';

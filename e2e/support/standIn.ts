@@ -12,6 +12,7 @@ import { HttpError } from '@/server/errors';
 import type { Mail } from '@/server/mail';
 import { readSettings } from '@/server/settings';
 import { startServer } from '@/server/startServer';
+import { installRegion, type TestRegion } from './regionData';
 import type { Fault, StandInControls } from './standInTypes';
 import { createTestDatabase, type EngineName } from './testDatabase';
 
@@ -30,7 +31,8 @@ export interface StandIn extends StandInControls {
 
 /**
  * The real server on a fresh database and a free loopback port, with local billing on.
- * `env` holds settings as the server reads them, and DEMO=1 stands for `npm start`.
+ * `env` holds settings as the server reads them. DEMO=1 stands for `npm start`, and REGION
+ * names a region to serve.
  */
 export async function startStandIn(
   env: Record<string, string | undefined> = {},
@@ -47,6 +49,8 @@ export async function startStandIn(
     LOG_LEVEL: 'error',
     ...env,
   });
+
+  if (env.REGION) installRegion(env.REGION as TestRegion, settings.dataDir);
 
   const mailbox: Mail[] = [];
   const logs: string[] = [];

@@ -53,10 +53,10 @@ export async function meRoutes(app: Api, context: ServerContext): Promise<void> 
       await db.transaction().execute(async (tx) => {
         const user = await loadUser(tx, userIdOf(request), now());
         await tx.deleteFrom('users').where('id', '=', user.id).execute();
-        // What is addressed to the mailbox belongs to the account only if it proved the mailbox.
+        await tx.deleteFrom('sign_in_links').where('email', '=', user.email).execute();
+        // An invitation is for the address's owner, which an unproved account may not be.
         if (!user.isEmailProved) return;
         await tx.deleteFrom('duo_invitations').where('email', '=', user.email).execute();
-        await tx.deleteFrom('sign_in_links').where('email', '=', user.email).execute();
       });
       return reply.code(204).send();
     },

@@ -1,8 +1,8 @@
-import { isInFront, watchInFront } from '@/platform/lifecycle';
+import { watchInFront } from '@/platform/lifecycle';
 import { watchLinks } from '@/platform/signInLinks';
 import { loadSession } from '@/services/api/SessionService';
-import { useAccountStore } from '@/stores/accountStore';
 import { useConnectionStore } from '@/stores/connectionStore';
+import { notifyFailure } from '@/stores/feedbackStore';
 import { fetchServerFacts, keepLastKnown, refreshAccount } from './ProfileService';
 import { receiveLink } from './SignInLinkService';
 
@@ -15,13 +15,9 @@ export async function startAccount(): Promise<void> {
   await watchLinks((link) => void receiveLink(link));
 }
 
-async function resumeSession(): Promise<void> {
-  try {
-    await loadSession();
-  } catch {
-    // Behind a lock screen the keychain refuses, and is asked again when the app comes to the front.
-    if (isInFront()) useAccountStore.setState(({ user }) => ({ needsSignIn: user !== null }));
-  }
+/** A keychain that refuses does not mean signed out: it is asked again at the next chance. */
+function resumeSession(): Promise<void> {
+  return loadSession().catch((error) => notifyFailure('Your sign-in could not be read.', error));
 }
 
 function refresh(): void {

@@ -11,6 +11,7 @@ export function currentSession(): Session | null {
 
 /** Takes up the saved session, unless it is another user's: a keychain outlives an uninstall. */
 export async function loadSession(): Promise<void> {
+  if (currentSession() || !useAccountStore.getState().user) return;
   const saved = await secrets.getItem(SESSION_KEY);
   const { user, needsSignIn } = useAccountStore.getState();
   if (!user || needsSignIn || currentSession()) return;

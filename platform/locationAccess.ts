@@ -1,5 +1,6 @@
+import * as Linking from 'expo-linking';
 import * as Location from 'expo-location';
-import { Linking, Platform } from 'react-native';
+import { Platform } from 'react-native';
 import type { LocationAccess } from '@/types/location';
 
 function permissionOf(response: Location.LocationPermissionResponse): LocationAccess['permission'] {

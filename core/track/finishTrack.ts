@@ -1,3 +1,4 @@
+import { LINE_MAX_POINTS } from '@/config/limits';
 import { finish, type Steps } from '@/core/steps';
 import type { JournalEntry, TrackFigures, TrackPoint } from '@/types/recording';
 import type { Sample, Track } from '@/types/records';
@@ -7,9 +8,19 @@ import { TrackTotals } from './TrackTotals';
 
 type FinishedTrack = TrackFigures & Pick<Track, 'samples' | 'segmentStarts'>;
 
+/** Every other point, and both ends of each segment. */
+function halve(points: TrackPoint[]): TrackPoint[] {
+  const endsSegment = (index: number) =>
+    points[index + 1]?.startsSegment ?? index === points.length - 1;
+  return points.filter(
+    (point, index) => index % 2 === 0 || point.startsSegment || endsSegment(index),
+  );
+}
+
 /** The parts of a saved track that follow from its points, worked out a batch at a time. */
 export function* finishTrack(batches: Iterable<readonly TrackPoint[]>): Steps<FinishedTrack> {
   const totals = new TrackTotals();
+  const all: TrackPoint[] = [];
   const samples: Sample[] = [];
   const segmentStarts: number[] = [];
   for (const points of batches) {
@@ -18,9 +29,12 @@ export function* finishTrack(batches: Iterable<readonly TrackPoint[]>): Steps<Fi
       if (startsSegment && samples.length > 0) segmentStarts.push(samples.length);
       samples.push({ lat, lon, ele, t: new Date(t).toISOString(), acc });
       totals.add(point);
+      all.push(point);
     }
     yield 0;
   }
+  // A recording of many days must still be one that can be saved.
+  if (all.length > LINE_MAX_POINTS) return yield* finishTrack([halve(all)]);
   return { samples, segmentStarts, ...totals.figuresWith([]) };
 }
 

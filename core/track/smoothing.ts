@@ -1,14 +1,17 @@
-import { haversineM, wrapLon } from '@/core/geo/sphere';
+import { METRES_PER_DEGREE, RADIANS_PER_DEGREE, wrapLon } from '@/core/geo/sphere';
 import type { Fix } from '@/types/geo';
 import { noiseScale } from './noise';
 
-/** How far to each side a window reaches: this much time, or this much ground if that is less. */
-const POSITION_REACH = { ms: 20_000, m: 9 };
-const HEIGHT_REACH = { ms: 60_000, m: 70 };
-/** Long enough to outweigh jitter, and short enough not to reach round a bend. */
-const PACE_OVER_M = 20;
-/** So much of the distance between two fixes may be error. */
-const JITTER_M = 4;
+/** How far to each side a window reaches: `ms` of time, or `m` of ground if that is less. */
+interface Reach {
+  ms: number;
+  m: number;
+  /** The pace is taken over this: enough to outweigh jitter, but not to reach round a bend. */
+  paceOverM: number;
+}
+
+const POSITION_REACH: Reach = { ms: 18_000, m: 9, paceOverM: 20 };
+const HEIGHT_REACH: Reach = { ms: 60_000, m: 70, paceOverM: 70 };
 
 export interface SmoothingState {
   /** Raw samples that a window can still reach. */
@@ -29,19 +32,19 @@ const LATITUDE = (fix: Fix) => fix.lat;
 function fit(
   fixes: Fix[],
   index: number,
-  reachMs: number,
+  windowMs: number,
   valueOf: (fix: Fix) => number | null | undefined,
 ): number {
   const centreMs = fixes[index]!.t;
   let first = index;
-  while (first > 0 && centreMs - fixes[first - 1]!.t < reachMs) first--;
+  while (first > 0 && centreMs - fixes[first - 1]!.t < windowMs) first--;
   let sum = 0;
   let sumX = 0;
   let sumXX = 0;
   let sumY = 0;
   let sumXY = 0;
   for (let at = first; at < fixes.length; at++) {
-    const x = (fixes[at]!.t - centreMs) / reachMs;
+    const x = (fixes[at]!.t - centreMs) / windowMs;
     if (x >= 1) break;
     const y = valueOf(fixes[at]!);
     if (y == null) continue;
@@ -56,34 +59,43 @@ function fit(
   return spread > 1e-9 ? (sumY * sumXX - sumX * sumXY) / spread : sumY / sum;
 }
 
-/** The faster of the approach and the departure, so that a hairpin does not look like a stop. */
-function paceMPerMs(fixes: Fix[], index: number): number {
+/** The window at the faster of the approach and the departure, so that a hairpin is not a stop. */
+function reachMs(fixes: Fix[], index: number, reach: Reach): number {
   const fix = fixes[index]!;
-  const paceTowards = (step: number) => {
-    let pace = 0;
-    for (let at = index + step; at >= 0 && at < fixes.length; at += step) {
-      const apartMs = Math.abs(fixes[at]!.t - fix.t);
-      if (apartMs > POSITION_REACH.ms) break;
-      const apartM = haversineM(fix, fixes[at]!);
-      pace = Math.max(0, apartM - JITTER_M) / apartMs;
-      if (apartM > PACE_OVER_M * noiseScale(fix)) break;
+  const scale = noiseScale(fix);
+  // On a plane, as this runs for every neighbour of every sample.
+  const eastScale = Math.cos(fix.lat * RADIANS_PER_DEGREE);
+  const paceOverDeg = (reach.paceOverM * scale) / METRES_PER_DEGREE;
+  let fastestDegPerMs = 0;
+  for (let step = -1; step <= 1; step += 2) {
+    let apartDeg = 0;
+    let apartMs = 1;
+    for (
+      let at = index + step;
+      at >= 0 && at < fixes.length && apartDeg < paceOverDeg;
+      at += step
+    ) {
+      const other = fixes[at]!;
+      if ((other.t - fix.t) * step > reach.ms) break;
+      const east = wrapLon(other.lon - fix.lon) * eastScale;
+      const north = other.lat - fix.lat;
+      apartDeg = Math.sqrt(east * east + north * north);
+      apartMs = (other.t - fix.t) * step;
     }
-    return pace;
-  };
-  return Math.max(paceTowards(-1), paceTowards(1));
+    fastestDegPerMs = Math.max(fastestDegPerMs, apartDeg / apartMs);
+  }
+  return Math.min(reach.ms, (reach.m * scale) / (fastestDegPerMs * METRES_PER_DEGREE));
 }
 
 function smoothAt(fixes: Fix[], index: number): Fix {
   const fix = fixes[index]!;
-  const msPerM = noiseScale(fix) / paceMPerMs(fixes, index);
-  const positionMs = Math.min(POSITION_REACH.ms, POSITION_REACH.m * msPerM);
-  const heightMs = Math.min(HEIGHT_REACH.ms, HEIGHT_REACH.m * msPerM);
+  const positionMs = reachMs(fixes, index, POSITION_REACH);
   const eastDeg = fit(fixes, index, positionMs, ({ lon }) => wrapLon(lon - fix.lon));
   return {
     t: fix.t,
     lat: Math.max(-90, Math.min(90, fit(fixes, index, positionMs, LATITUDE))),
     lon: wrapLon(fix.lon + eastDeg),
-    ele: fix.ele == null ? null : fit(fixes, index, heightMs, HEIGHT),
+    ele: fix.ele == null ? null : fit(fixes, index, reachMs(fixes, index, HEIGHT_REACH), HEIGHT),
     acc: fix.acc,
   };
 }

@@ -9,15 +9,17 @@ const UNWITNESSED_PACE_MPS = 30;
 /** A jump both this long and this fast was not travelled, even if the fixes stay there. */
 const LEAP_M = 200;
 const LEAP_MPS = 50;
-/** A height this far from both of its neighbours, on the same side, is unknown. */
-const HEIGHT_SPIKE_M = 30;
+/** A height that changes by more than this much, plus this rate, is unknown. */
+const HEIGHT_JUMP_M = 30;
+const HEIGHT_JUMP_MPS = 15;
 
 export interface SpikeState {
   last: Fix | null;
+  lastWithHeight: Fix | null;
   held: Fix[];
 }
 
-export const NO_SPIKES: SpikeState = { last: null, held: [] };
+export const NO_SPIKES: SpikeState = { last: null, lastWithHeight: null, held: [] };
 
 const secondsBetween = (a: Fix, b: Fix) => (b.t - a.t) / 1000;
 const speedMps = (a: Fix, b: Fix) => haversineM(a, b) / secondsBetween(a, b);
@@ -29,6 +31,11 @@ function paceMps(fixes: Fix[]): number {
   return speeds.length < 3 ? Math.min(pace, UNWITNESSED_PACE_MPS) : pace;
 }
 
+/** The test for a first fix, which has nothing before it to be compared with. */
+function isOutvoted(fix: Fix, after: Fix[], isJump: (a: Fix, b: Fix) => boolean): boolean {
+  return after.filter((next) => isJump(fix, next)).length * 2 > after.length;
+}
+
 // Speed alone cannot tell a spike, since skiers and pilots are fast too. A change of pace can.
 function judge(last: Fix | null, fix: Fix, after: Fix[]): 'keep' | 'drop' | 'leap' {
   const stepM = last ? haversineM(last, fix) : 0;
@@ -37,25 +44,26 @@ function judge(last: Fix | null, fix: Fix, after: Fix[]): 'keep' | 'drop' | 'lea
   const limitMps = 3 * paceMps([...(last ? [last] : []), fix, ...after]) + 3;
   const isJump = (a: Fix, b: Fix) =>
     haversineM(a, b) > limitMps * secondsBetween(a, b) + a.acc + b.acc;
-  if (!last) {
-    return after.filter((next) => isJump(fix, next)).length * 2 > after.length ? 'drop' : 'keep';
-  }
+  if (!last) return isOutvoted(fix, after, isJump) ? 'drop' : 'keep';
 
   const jumpsOut = isJump(last, fix);
   const comesBack = after.some(
     (next, index) =>
       haversineM(fix, next) > 2 * haversineM(last, next) && isJump(after[index - 1] ?? fix, next),
   );
-  if (comesBack || (jumpsOut && after.length < 2)) return 'drop';
-  return jumpsOut && stepM > LEAP_M && speedMps(last, fix) > LEAP_MPS ? 'leap' : 'keep';
+  const isLeap = jumpsOut && stepM > LEAP_M && speedMps(last, fix) > LEAP_MPS;
+  // At the end of a segment there are too few witnesses to vouch for a jump.
+  if (comesBack || (jumpsOut && after.length < (isLeap ? WITNESSES : 2))) return 'drop';
+  return isLeap ? 'leap' : 'keep';
 }
 
-function hasHeightSpike(last: Fix | null, { ele }: Fix, after: Fix[]): boolean {
-  const [a, b] = last ? [last.ele, after[0]?.ele] : [after[0]?.ele, after[1]?.ele];
-  if (ele == null || a == null || b == null) return false;
-  const beyondM = Math.max(ele - Math.max(a, b), Math.min(a, b) - ele);
-  const hasSparseFixes = last !== null && secondsBetween(last, after[0]!) > 60;
-  return !hasSparseFixes && beyondM > HEIGHT_SPIKE_M + Math.abs(a - b);
+function hasTrueHeight(lastWithHeight: Fix | null, fix: Fix, after: Fix[]): boolean {
+  const isJump = (a: Fix, b: Fix) =>
+    a.ele != null &&
+    b.ele != null &&
+    Math.abs(b.ele - a.ele) > HEIGHT_JUMP_M + HEIGHT_JUMP_MPS * secondsBetween(a, b);
+  if (!Number.isFinite(fix.ele)) return false;
+  return lastWithHeight ? !isJump(lastWithHeight, fix) : !isOutvoted(fix, after, isJump);
 }
 
 /** Drops fixes that jump away and back. Where they jump far and stay, a new segment starts. */
@@ -63,15 +71,17 @@ export function removeSpikes(state: SpikeState, incoming: Fix[], isEnd: boolean)
   const fixes = state.held.concat(incoming);
   const judged = isEnd ? fixes.length : Math.max(0, fixes.length - WITNESSES);
   const passed: TrackPoint[] = [];
-  let { last } = state;
+  let { last, lastWithHeight } = state;
   for (let index = 0; index < judged; index++) {
     const fix = fixes[index]!;
     const after = fixes.slice(index + 1, index + 1 + WITNESSES);
     const verdict = judge(last, fix, after);
     if (verdict === 'drop') continue;
-    const kept = hasHeightSpike(last, fix, after) ? { ...fix, ele: null } : fix;
+    if (verdict === 'leap') lastWithHeight = null;
+    if (hasTrueHeight(lastWithHeight, fix, after)) lastWithHeight = fix;
+    const kept = lastWithHeight === fix ? fix : { ...fix, ele: null };
     passed.push(verdict === 'leap' ? { ...kept, startsSegment: true } : kept);
     last = fix;
   }
-  return { state: isEnd ? NO_SPIKES : { last, held: fixes.slice(judged) }, passed };
+  return { state: isEnd ? NO_SPIKES : { last, lastWithHeight, held: fixes.slice(judged) }, passed };
 }

@@ -5,7 +5,7 @@ import { useSimulationStore } from '@/stores/simulationStore';
 import type { Fix, Line } from '@/types/geo';
 import { deliverFixes } from './FixDeliveryService';
 import { advanceGpsClock, gpsNowMs } from './gpsClock';
-import { renewTracking } from './TrackingService';
+import { isTrackingHeld, renewTracking } from './TrackingService';
 
 const TICK_MS = 250;
 const SIMULATED_ACCURACY_M = 5;
@@ -23,7 +23,9 @@ function currentWalker(): SimulatedWalker {
 
 // Going fast moves the clock and not the walker, so distances, times and speeds all stay true.
 async function tick(): Promise<void> {
-  const { isWalking, isOffLine, speed } = useSimulationStore.getState();
+  const { isOffLine, speed, ...simulation } = useSimulationStore.getState();
+  // The walker waits for Start.
+  const isWalking = simulation.isWalking && isTrackingHeld();
   const person = currentWalker();
   if (isWalking) advanceGpsClock(TICK_MS * (speed - 1));
   // A browser stalls the timers of a hidden page, and that time is not walked.

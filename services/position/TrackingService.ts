@@ -13,10 +13,14 @@ const holders = new Set<Holder>();
 const changes = new PQueue({ concurrency: 1 });
 let unwatchFront: Unwatch | undefined;
 
+export function isTrackingHeld(): boolean {
+  return holders.size > 0;
+}
+
 /** Starts, restarts or stops the task to suit its holders. A failure shows in the position store. */
 export function renewTracking(): Promise<void> {
   return changes.add(async () => {
-    const isWanted = holders.size > 0 && !useSimulationStore.getState().isOn;
+    const isWanted = isTrackingHeld() && !useSimulationStore.getState().isOn;
     try {
       await (isWanted ? startTrackingTask() : stopTrackingTask());
       usePositionStore.setState({ trackingError: null });

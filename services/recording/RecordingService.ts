@@ -21,7 +21,7 @@ import type { Fix } from '@/types/geo';
 import type { RecordingState, TrackPoint } from '@/types/recording';
 import { messageOf } from '@/utils/errors';
 import { eraseRecording, Recording } from './Recording';
-import { askAboutUnfinished } from './unfinishedOffer';
+import { allowNotices, announceWriteError, askAboutUnfinished } from './recordingNotices';
 
 /** If the app was dead for longer, nobody knows what the user did meanwhile, and it is a pause. */
 const BRIDGED_DEATH_MS = 10 * 60_000;
@@ -46,9 +46,9 @@ function publish(): void {
 async function keep(changed: Recording, finalPoints: TrackPoint[]): Promise<void> {
   liveTrack?.add(finalPoints);
   const writeError = await changed.write().then(() => null, messageOf);
-  if (writeError !== useRecordingStore.getState().writeError) {
-    useRecordingStore.setState({ writeError });
-  }
+  if (writeError === useRecordingStore.getState().writeError) return;
+  useRecordingStore.setState({ writeError });
+  await announceWriteError(writeError !== null);
 }
 
 async function open(): Promise<Recording | null> {
@@ -109,6 +109,7 @@ export async function startRecording(): Promise<void> {
     publish();
     await suitTracking();
   });
+  await allowNotices();
 }
 
 export const pauseRecording = () => enter('paused');

@@ -1,6 +1,8 @@
 // Stands in for both expo-location and expo-task-manager, and behaves as their native source does.
-import { AppState, Platform } from 'react-native';
+import { Platform } from 'react-native';
 import type { Fix } from '@/types/geo';
+import { currentProcess, deviceState } from '../rig/device';
+import appState from './appState';
 
 type Permission = 'unasked' | 'denied' | 'approximate' | 'whileInUse' | 'always';
 
@@ -15,18 +17,19 @@ const freshDevice = () => ({
   taskStarts: 0,
   /** False once the system has stopped a task that is still registered. */
   isTaskRunning: false,
+  process: null as typeof process | null,
 });
 
-// The device is shared by every launch of the app, each of which loads this module anew.
-const device = ((globalThis as any).fakeLocationDevice ??= { ...freshDevice(), process: null });
+const device = deviceState('location', freshDevice);
 const process = {
+  life: currentProcess(),
   tasks: new Map<string, (body: unknown) => Promise<void>>(),
   positionWatchers: new Set<(location: unknown) => unknown>(),
   headingWatchers: new Set<(heading: unknown) => void>(),
 };
 
 const isGranted = () => !['unasked', 'denied'].includes(device.permission);
-const isInBackground = () => AppState.currentState === 'background';
+const isInBackground = () => appState.currentState === 'background';
 
 function toNative({ t, lat, lon, ele, acc }: Fix, datum: 'ellipsoid' | 'sea') {
   const unknown = Platform.OS === 'ios' ? -1 : 0;
@@ -46,7 +49,7 @@ function toNative({ t, lat, lon, ele, acc }: Fix, datum: 'ellipsoid' | 'sea') {
 }
 
 async function runTask(body: { data: unknown; error: unknown }) {
-  if (!device.task || !device.isTaskRunning) return;
+  if (!device.task || !device.isTaskRunning || !device.process?.life.isAlive) return;
   const executor = device.process?.tasks.get(device.task.name);
   if (executor) await executor(body);
   else device.task = null;
@@ -54,7 +57,7 @@ async function runTask(body: { data: unknown; error: unknown }) {
 
 /** The test's side of the receiver. */
 export const gps = {
-  device: device as ReturnType<typeof freshDevice>,
+  device,
   reset: () => void Object.assign(device, freshDevice()),
 
   /** Sends one batch. Heights are above sea level; the app gets them as the system would give them. */
@@ -62,7 +65,7 @@ export const gps = {
     if (!device.isSwitchedOn || !isGranted()) return;
     const locations = fixes.map((fix) => toNative(fix, 'ellipsoid'));
     await runTask({ data: { locations }, error: null });
-    if (isInBackground()) return;
+    if (isInBackground() || !device.process?.life.isAlive) return;
     const newest = toNative(fixes.at(-1), Platform.OS === 'ios' ? 'sea' : 'ellipsoid');
     for (const watcher of device.process?.positionWatchers ?? []) await watcher(newest);
   },

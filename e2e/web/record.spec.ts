@@ -1,0 +1,114 @@
+import type { Page } from '@playwright/test';
+import { offset, TRAILHEAD, walk, withNoise } from '@/e2e/support/walks';
+import type { Fix } from '@/types/geo';
+import { expect, test } from './rig/webRig';
+
+const AT_TRAILHEAD = { ...TRAILHEAD, zoom: 15 };
+
+/** Chromium's own geolocation, which Playwright's wrapper gives no height. */
+async function receiver(page: Page) {
+  await page.context().grantPermissions(['geolocation']);
+  const session = await page.context().newCDPSession(page);
+  return ({ lat, lon, ele, acc }: Fix) =>
+    session.send('Emulation.setGeolocationOverride', {
+      latitude: lat,
+      longitude: lon,
+      accuracy: acc,
+      altitude: ele,
+    });
+}
+
+test('Acceptance check 3: Free user → tap Record → the paywall sheet names "Track recording"', async ({
+  app,
+  server,
+}) => {
+  await app.open('/', { account: await server.createAccount({ products: [] }) });
+  await app.tap('Record');
+  await app.see(/Track recording/);
+  await app.tap('Close');
+  await app.seeNo('Simulate a walk');
+  await app.tap('Start');
+  await app.see(/Track recording/);
+});
+
+test('Acceptance check 4: Premium user → Record 1 km walk → Stop → Save → the track detail shows distance within ±5% of 1 km and an elevation chart', async ({
+  app,
+  page,
+  server,
+}) => {
+  const fixes = withNoise(
+    walk([offset(0, 0), offset(0, 600, 80), offset(400, 600, 120)], { intervalS: 20 }),
+    4,
+  );
+  const moveTo = await receiver(page);
+  await moveTo(fixes[0]);
+  await page.clock.install();
+  await app.open('/record', {
+    account: await server.createAccount({ products: ['premium'] }),
+    at: AT_TRAILHEAD,
+  });
+  await app.see(/^Good GPS/);
+  await app.screenshot('record-ready');
+  await app.tap('Start');
+  await app.see(/^Keep this page in view/);
+  for (const fix of fixes.slice(1)) {
+    await page.clock.fastForward(20_000);
+    await moveTo(fix);
+    await app.see(/^Good GPS/);
+  }
+  // The browser's heights are above the ellipsoid, which is about 50 m below sea level here.
+  await app.see(/^Altitude: 1,0[5-8]\d m$/);
+  await app.screenshot('record-running');
+  await app.expectAccessible();
+
+  await app.tap('Map');
+  await app.screenshot('record-strip');
+  await app.tap(/^Recording, /);
+  await app.tap('Stop');
+  await app.see('Save track');
+  await page.reload();
+  await app.see('Unfinished recording');
+  await app.screenshot('record-unfinished');
+  await app.tap('Finish and save');
+  await app.type('Name', 'Up the valley');
+  await app.screenshot('record-save');
+  await app.expectAccessible();
+  await app.tap('Save');
+  await app.see('Up the valley');
+  await app.see(/^Distance: (9[5-9]\d m|1\.0[0-5] km)$/);
+  await app.see(/^Elevation profile/);
+});
+
+test.describe('under npm start', () => {
+  test.use({ serverEnv: { DEMO: '1' } });
+
+  test('a fast simulated walk is labelled, and has true distances and times', async ({
+    app,
+    page,
+    server,
+  }) => {
+    await app.open('/record', {
+      account: await server.createAccount({ products: ['premium'] }),
+      at: AT_TRAILHEAD,
+    });
+    await app.tap('Start');
+    await app.screenshot('record-access');
+    await app.tap('Simulate a walk');
+    await app.see('Not your position');
+    await app.tap(/^Simulation speed: 10 times/);
+    await expect(app.byLabel(/^Distance: 1\.\d\d km$/)).toBeVisible({ timeout: 90_000 });
+    await app.see('Speed: 4.3 km/h');
+    await app.see(/^Average speed: 4\.[23] km\/h$/);
+    await app.screenshot('record-simulated');
+    await app.expectAccessible();
+    if (process.env.SCREENSHOT_DIR && page.viewportSize().width < 900) {
+      await page.setViewportSize({ width: 360, height: 640 });
+      await app.screenshot('record-simulated');
+    }
+    await app.tap('Stop');
+    await app.screenshot('record-save-simulated');
+    await app.tap('Save');
+    await app.see('Simulated walk');
+    await app.see(/^Elevation profile/);
+  });
+});

@@ -38,8 +38,11 @@ const batchBody = z.object({
 });
 
 /** The record's schema documents the body, and checkRecord applies it. */
-const leaveRecordUnchecked: FastifySchemaCompiler<z.ZodType> = (route) =>
-  validatorCompiler(route.httpPart === 'body' ? { ...route, schema: anyRecord } : route);
+const leaveRecordUnchecked: FastifySchemaCompiler<unknown> = (route) =>
+  validatorCompiler({
+    ...route,
+    schema: route.httpPart === 'body' ? anyRecord : (route.schema as z.ZodType),
+  });
 
 export async function syncRoutes(app: Api, context: ServerContext): Promise<void> {
   app.get(

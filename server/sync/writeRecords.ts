@@ -62,13 +62,14 @@ export function writeRecords(
       const holder = holders.get(key);
       const { row, isAsSent } = rowOf(entry, writer, holder);
       if (holder && !beats(contenderOf(row), contenderOf(holder))) {
-        const isRepeat = holder.digest === row.digest && holder.updated_ms === row.updated_ms;
+        // Only what was stored exactly as sent names its writer.
+        const isRepeat = isAsSent && holder.written_by !== null && holder.digest === row.digest;
         repliedBytes += isRepeat ? 0 : holder.bytes;
         if (repliedBytes > RECORD_MAX_BYTES && entries.length > 1) {
           throw new HttpError(413, 'reply_too_large', 'Send these records one at a time.');
         }
         const body = isRepeat ? row.body : await bodyOf(tx, holder, entry);
-        results.push({ version: holder.version, body, isAsSent: isRepeat && isAsSent });
+        results.push({ version: holder.version, body, isAsSent: isRepeat });
         continue;
       }
       const growth = row.bytes - (holder?.bytes ?? 0);

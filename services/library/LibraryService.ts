@@ -13,14 +13,14 @@ import { RecordStore } from './RecordStore';
 
 const OUTLINES_IN_VIEW = 200;
 
-const store = new RecordStore(database, () => Date.now());
+export const recordStore = new RecordStore(database, () => Date.now());
 
 /** Saves all the records or none. Distances and climbs are measured from the points. */
 export async function saveRecords(
   drafts: readonly KindAndDraft[],
   alsoInTransaction?: (sql: Sql) => Promise<void>,
 ): Promise<void> {
-  await store.save(drafts, alsoInTransaction);
+  await recordStore.save(drafts, alsoInTransaction);
   announceEdited(drafts.map(({ kind }) => kind));
 }
 
@@ -31,49 +31,49 @@ export function saveRecord<K extends RecordKind>(kind: K, draft: Draft<K>): Prom
 /** Null for a record that is deleted, or belongs to another account. */
 export function loadRecord<K extends RecordKind>(kind: K, id: string): Promise<RecordOf<K> | null> {
   // Pacing needs timers, which Android stops in the background.
-  return isInFront() ? store.load(kind, id) : store.load(kind, id, finish);
+  return isInFront() ? recordStore.load(kind, id) : recordStore.load(kind, id, finish);
 }
 
 /** Loads one record again and again, reading its points only when it has changed. */
 export function recordLoader<K extends RecordKind>(kind: K, id: string) {
   let last: { mark: string | null; record: RecordOf<K> | null } | undefined;
   return async (): Promise<RecordOf<K> | null> => {
-    const mark = await store.changeMark(kind, id);
-    if (last?.mark !== mark) last = { mark, record: await store.load(kind, id) };
+    const mark = await recordStore.changeMark(kind, id);
+    if (last?.mark !== mark) last = { mark, record: await recordStore.load(kind, id) };
     return last.record;
   };
 }
 
 export function listSummaries<K extends RecordKind>(kind: K): Promise<SummaryOf<K>[]> {
-  return store.listSummaries(kind);
+  return recordStore.listSummaries(kind);
 }
 
 export function listOutlines(view: Bounds, limit = OUTLINES_IN_VIEW): Promise<Outline[]> {
-  return store.listOutlines(view, limit);
+  return recordStore.listOutlines(view, limit);
 }
 
 export async function renameRecord(kind: RecordKind, id: string, name: string): Promise<void> {
-  await store.amend(kind, id, { name, isDeleted: false });
+  await recordStore.amend(kind, id, { name, isDeleted: false });
   announceEdited([kind]);
 }
 
 export async function deleteRecord(kind: RecordKind, id: string): Promise<void> {
-  await store.amend(kind, id, { isDeleted: true });
+  await recordStore.amend(kind, id, { isDeleted: true });
   announceEdited([kind]);
 }
 
 export async function restoreRecord(kind: RecordKind, id: string): Promise<void> {
-  await store.amend(kind, id, { isDeleted: false });
+  await recordStore.amend(kind, id, { isDeleted: false });
   announceEdited([kind]);
 }
 
 export async function openLibraryFor(userId: string | null): Promise<void> {
-  if (await store.openFor(userId)) announceChanged(RECORD_KINDS);
+  await recordStore.openFor(userId).finally(() => announceChanged(RECORD_KINDS));
 }
 
 /** Removes a deleted account's records from this device. */
 export async function eraseLibraryOf(userId: string): Promise<void> {
-  await store.erase(userId);
+  await recordStore.erase(userId);
   await keyValue.removeItem(uploadQueueKey(userId));
   announceChanged(RECORD_KINDS);
 }

@@ -8,7 +8,6 @@ import type { RecordKind, RecordOf } from '@/types/records';
 import type { Sql } from '@/types/sql';
 import { packHead, packRecords } from './packing';
 import {
-  CURRENT_OWNER,
   findRows,
   GUEST,
   refKey,
@@ -21,10 +20,15 @@ import {
   type WholeRow,
 } from './recordRows';
 
-const SHOWN = `owner = ${CURRENT_OWNER} AND is_listed AND deleted_ms IS NULL`;
+/** A background task has no account loaded, so the last one opened is kept in the database. */
+const OWNER = 'coalesce(?, (SELECT owner FROM library_state))';
+const SHOWN = `owner = ${OWNER} AND is_listed AND deleted_ms IS NULL`;
 
 /** The records on this device, as the user whose library is open sees and edits them. */
 export class RecordStore {
+  /** Holds even if it could not be written, so a full disk never shows another account's data. */
+  private owner: string | null = null;
+
   constructor(
     private readonly database: QueuedDatabase,
     private readonly deviceNowMs: () => number,
@@ -61,7 +65,7 @@ export class RecordStore {
     const [row] = await this.database.all<WholeRow>(
       `SELECT records.*, geometry FROM records LEFT JOIN record_shapes USING (key)
        WHERE ${SHOWN} AND kind = ? AND id = ?`,
-      [kind, id],
+      [this.owner, kind, id],
     );
     return row ? run(unpackRecord<RecordOf<K>>(row)) : null;
   }
@@ -71,7 +75,7 @@ export class RecordStore {
     const [row] = await this.database.all(
       `SELECT owner, updated_ms, geometry_chars, head FROM records
        WHERE ${SHOWN} AND kind = ? AND id = ?`,
-      [kind, id],
+      [this.owner, kind, id],
     );
     return row ? JSON.stringify(row) : null;
   }
@@ -81,7 +85,7 @@ export class RecordStore {
     const rows = await this.database.all<RecordRow & Bounds>(
       `SELECT owner, id, updated_ms, deleted_ms, head, s, w, n, e FROM records
        WHERE ${SHOWN} AND kind = ? ORDER BY updated_ms DESC, id`,
-      [kind],
+      [this.owner, kind],
     );
     return rows.map((row) => {
       const summary = unpackHead<SummaryOf<K>>(row);
@@ -96,7 +100,7 @@ export class RecordStore {
         `SELECT key, s, w, n, e FROM records
          WHERE ${SHOWN} AND kind IN ('route', 'track', 'polygon') AND s <= ? AND n >= ?
          ORDER BY updated_ms DESC`,
-        [view.n, view.s],
+        [this.owner, view.n, view.s],
       );
       const keys = boxes.filter((box) => intersects(box, view)).slice(0, limit);
       const rows = await withRows<RecordRow & Bounds & { outline: string }>(
@@ -132,19 +136,27 @@ export class RecordStore {
     });
   }
 
+  /** Keeps a file for upload to the account whose library is open. */
+  async addFile(id: string, name: string, content: Uint8Array): Promise<void> {
+    await this.database.run(`INSERT INTO file_uploads VALUES (?, ${OWNER}, ?, ?, ?)`, [
+      id,
+      this.owner,
+      name,
+      content.length,
+      content,
+    ]);
+  }
+
   /** Opens an account's library, which takes over what the guest made, or the guest's own. */
-  openFor(userId: string | null): Promise<boolean> {
-    const owner = userId ?? GUEST;
+  openFor(userId: string | null): Promise<void> {
+    const owner = (this.owner = userId ?? GUEST);
     return this.database.transaction(async (sql) => {
-      const { changes } = await sql.run('UPDATE library_state SET owner = ? WHERE owner != ?', [
-        owner,
-        owner,
-      ]);
-      if (changes > 0 && owner !== GUEST) {
-        await sql.run('UPDATE OR REPLACE records SET owner = ? WHERE owner = ?', [owner, GUEST]);
-        await sql.run('UPDATE file_uploads SET owner = ? WHERE owner = ?', [owner, GUEST]);
-      }
-      return changes > 0;
+      const [state] = await sql.all<{ owner: string }>('SELECT owner FROM library_state');
+      if (state!.owner === owner) return;
+      await sql.run('UPDATE library_state SET owner = ?', [owner]);
+      if (owner === GUEST) return;
+      await sql.run('UPDATE OR REPLACE records SET owner = ? WHERE owner = ?', [owner, GUEST]);
+      await sql.run('UPDATE file_uploads SET owner = ? WHERE owner = ?', [owner, GUEST]);
     });
   }
 
@@ -160,7 +172,10 @@ export class RecordStore {
     const [state] = await sql.all<{ owner: string; clock_offset_ms: number | null }>(
       'SELECT * FROM library_state',
     );
-    return { owner: state!.owner, nowMs: this.deviceNowMs() + (state!.clock_offset_ms ?? 0) };
+    return {
+      owner: this.owner ?? state!.owner,
+      nowMs: this.deviceNowMs() + (state!.clock_offset_ms ?? 0),
+    };
   }
 }
 

@@ -4,7 +4,6 @@ import type { Sql, SqlValue } from '@/types/sql';
 import { unpackGeometry, type PackedRecord } from './packing';
 
 export const GUEST = '';
-export const CURRENT_OWNER = '(SELECT owner FROM library_state)';
 
 /** `unsent` has never left the device; `offered` may have reached the server. */
 export type UploadState = 'unsent' | 'offered' | 'done';

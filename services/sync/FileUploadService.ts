@@ -2,18 +2,12 @@ import { FILE_NAME_MAX_CHARS } from '@/config/sync';
 import { storableText } from '@/core/sync/recordRules';
 import { shorten } from '@/core/text';
 import { newId } from '@/platform/ids';
-import { database } from '@/services/database/database';
-import { CURRENT_OWNER } from '@/services/library/recordRows';
+import { recordStore } from '@/services/library/LibraryService';
 import { announceEdited } from '@/stores/libraryStore';
 
 /** Keeps a GPX file until it has been uploaded to the account. */
 export async function queueGpxUpload(name: string, content: Uint8Array | string): Promise<void> {
   const bytes = typeof content === 'string' ? new TextEncoder().encode(content) : content;
-  await database.run(`INSERT INTO file_uploads VALUES (?, ${CURRENT_OWNER}, ?, ?, ?)`, [
-    newId(),
-    shorten(storableText(name), FILE_NAME_MAX_CHARS),
-    bytes.length,
-    bytes,
-  ]);
+  await recordStore.addFile(newId(), shorten(storableText(name), FILE_NAME_MAX_CHARS), bytes);
   announceEdited([]);
 }

@@ -28,7 +28,9 @@ export async function startSync(): Promise<void> {
   useConnectionStore.subscribe(reportConditions);
   watchInFront(reportConditions);
   useLibraryStore.subscribe((state, previous) => {
-    if (state.localEdits !== previous.localEdits) session?.noteEdit();
+    if (state.localEdits === previous.localEdits) return;
+    if (session) session.noteEdit();
+    else void followAccount();
   });
   // A job at the back of the database's queue, so that the saves before it are finished.
   beforeTabHandover(() => database.exec('SELECT 1').then(() => true));
@@ -52,7 +54,7 @@ async function followAccount(): Promise<void> {
     await openLibraryFor(userId);
   } catch (error) {
     if (followed === turn) followed = undefined;
-    return notifyFailure('Your library could not be opened.', error);
+    return notifyFailure('Sync could not start.', error);
   }
   if (followed !== turn || userId === null) return;
   session = openSession(userId);

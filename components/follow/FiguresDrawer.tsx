@@ -1,5 +1,7 @@
+import { StyleSheet, View } from 'react-native';
 import { Drawer } from '@/components/drawers/Drawer';
 import { ElevationProfile } from '@/components/profile/ElevationProfile';
+import { RecordingStrip } from '@/components/record/RecordingStrip';
 import { Button } from '@/components/ui/Button';
 import { FigureRow } from '@/components/ui/FigureRow';
 import { MARKER_GLYPHS } from '@/components/ui/Icon';
@@ -11,7 +13,8 @@ import type { Following } from '@/core/follow/session';
 import type { LiveGuidance } from '@/hooks/useGuidance';
 import { useUnits } from '@/hooks/useUnits';
 import { reverseFollowing } from '@/services/following/FollowService';
-import { colors } from '@/style/theme';
+import { useRecordingStore } from '@/stores/recordingStore';
+import { colors, radius, space } from '@/style/theme';
 import type { Marker } from '@/types/records';
 import {
   clockText,
@@ -22,6 +25,7 @@ import {
   UNKNOWN,
 } from '@/utils/display';
 import { exitFollowing } from './exitFollowing';
+import { RecordButton } from './RecordButton';
 
 const LISTED_MARKERS = 5;
 
@@ -35,6 +39,7 @@ export function FiguresDrawer({ following, guidance, markersAhead }: FiguresDraw
   const { course, session } = following;
   const { alongM, remainingM, remainingAscentM, timeLeftS, timeLeftWithClimbsS } = guidance;
   const units = useUnits();
+  const hasRecording = useRecordingStore(({ recording }) => recording !== null);
   const clockIn = (seconds: number) => clockText(guidance.nowMs + seconds * 1000);
 
   const details = (
@@ -73,13 +78,16 @@ export function FiguresDrawer({ following, guidance, markersAhead }: FiguresDraw
       title={session.name}
       subtitle={session.isReversed ? 'Reversed' : undefined}
       headerRight={
-        <IconButton
-          icon="close"
-          label="Exit"
-          color={colors.white}
-          fill={colors.red}
-          onPress={exitFollowing}
-        />
+        <View style={styles.buttons}>
+          <RecordButton />
+          <IconButton
+            icon="close"
+            label="Exit"
+            color={colors.white}
+            fill={colors.red}
+            onPress={exitFollowing}
+          />
+        </View>
       }
       more={details}
     >
@@ -98,6 +106,16 @@ export function FiguresDrawer({ following, guidance, markersAhead }: FiguresDraw
           { label: 'Ascent left', value: heightText(remainingAscentM, units) },
         ]}
       />
+      {hasRecording && (
+        <View style={styles.recording}>
+          <RecordingStrip />
+        </View>
+      )}
     </Drawer>
   );
 }
+
+const styles = StyleSheet.create({
+  buttons: { flexDirection: 'row', gap: space.s, marginHorizontal: space.xs },
+  recording: { borderRadius: radius.input, overflow: 'hidden' },
+});

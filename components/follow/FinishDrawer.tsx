@@ -3,9 +3,11 @@ import { Button, ButtonRow, grow } from '@/components/ui/Button';
 import { FigureRow } from '@/components/ui/FigureRow';
 import type { Following } from '@/core/follow/session';
 import { useUnits } from '@/hooks/useUnits';
-import { reverseFollowing } from '@/services/following/FollowService';
+import { reverseFollowing, stopFollowing } from '@/services/following/FollowService';
+import { useRecordingStore } from '@/stores/recordingStore';
 import { clockText, distanceText, durationText } from '@/utils/display';
 import { exitFollowing } from './exitFollowing';
+import { stopAndOfferSave } from './RecordButton';
 
 interface FinishDrawerProps {
   following: Following;
@@ -13,6 +15,9 @@ interface FinishDrawerProps {
 
 export function FinishDrawer({ following: { course, session } }: FinishDrawerProps) {
   const units = useUnits();
+  const isRecording = useRecordingStore(
+    ({ recording }) => recording !== null && recording.state !== 'stopped',
+  );
   const arrivedAtMs = session.progress.lastFix!.t;
   return (
     <Drawer
@@ -37,6 +42,14 @@ export function FinishDrawer({ following: { course, session } }: FinishDrawerPro
           { label: 'Arrived', value: clockText(arrivedAtMs) },
         ]}
       />
+      {isRecording && (
+        <Button
+          label="Stop recording"
+          icon="stop"
+          variant="dangerQuiet"
+          onPress={() => stopAndOfferSave().then(stopFollowing)}
+        />
+      )}
     </Drawer>
   );
 }

@@ -1,12 +1,12 @@
 import { useState } from 'react';
 import { Platform } from 'react-native';
+import { LocationWarning } from '@/components/record/RecordingWarnings';
 import { Strip } from '@/components/ui/Strip';
 import type { Progress } from '@/core/follow/progress';
 import type { LiveGuidance } from '@/hooks/useGuidance';
 import { useUnits } from '@/hooks/useUnits';
 import { reverseFollowing } from '@/services/following/FollowService';
 import { useFollowStore } from '@/stores/followStore';
-import { usePositionStore } from '@/stores/positionStore';
 import { distanceText, durationText } from '@/utils/display';
 
 interface GuidanceStripsProps {
@@ -21,14 +21,11 @@ export function GuidanceStrips({ guidance, progress }: GuidanceStripsProps) {
   const saveError = useFollowStore((state) => state.saveError);
   // A browser gets no fixes behind a locked screen, so it has nothing to notify of there.
   const lacksNotifications = useFollowStore((state) => !state.canNotify) && Platform.OS !== 'web';
-  const trackingError = usePositionStore((state) => state.trackingError);
   const [knowsOfNotifications, setKnowsOfNotifications] = useState(false);
 
   return (
     <>
-      {trackingError && (
-        <Strip isFloating tone="danger" message={`The GPS did not start. ${trackingError}`} />
-      )}
+      <LocationWarning />
       {silentS !== null ? (
         <Strip
           isFloating

@@ -10,8 +10,11 @@ import { lineOf } from '@/core/geo/line';
 import { useUnits } from '@/hooks/useUnits';
 import { startFollowing } from '@/services/following/FollowService';
 import { closeScreen } from '@/services/navigation';
+import { startRecording } from '@/services/recording/RecordingService';
+import { useRecordingStore } from '@/stores/recordingStore';
 import type { LineKind, Route, Track } from '@/types/records';
 import { distanceText, durationText, heightText } from '@/utils/display';
+import { OfflineMapStrip } from './OfflineMapStrip';
 import { useCourseShapes } from './useCourseShapes';
 
 const DIRECTIONS = [
@@ -28,15 +31,17 @@ export function StartView({ kind, record }: StartViewProps) {
   const units = useUnits();
   const [isReversed, setIsReversed] = useState(false);
   const [isStarting, setIsStarting] = useState(false);
+  const canRecord = useRecordingStore(({ recording }) => recording === null);
   const course = useMemo(() => {
     const line = lineOf(record);
     return new Course(isReversed ? reverseLine(line) : line, record.activity);
   }, [record, isReversed]);
   const { lines, ends, target } = useCourseShapes(course, 0);
 
-  async function start() {
+  async function start(alsoRecord: boolean) {
     setIsStarting(true);
-    await startFollowing(course, { kind, routeId: record.id, name: record.name, isReversed });
+    const plan = { kind, routeId: record.id, name: record.name, isReversed };
+    if ((await startFollowing(course, plan)) && alsoRecord) await startRecording();
     setIsStarting(false);
   }
 
@@ -47,12 +52,21 @@ export function StartView({ kind, record }: StartViewProps) {
         more={<ElevationProfile line={course.line} />}
         footer={
           <ButtonRow>
+            {canRecord && (
+              <Button
+                label="Start and record"
+                variant="secondary"
+                isDisabled={isStarting}
+                style={grow}
+                onPress={() => start(true)}
+              />
+            )}
             <Button
               label="Start"
               icon="navigation"
               isBusy={isStarting}
               style={grow}
-              onPress={start}
+              onPress={() => start(false)}
             />
           </ButtonRow>
         }
@@ -73,6 +87,7 @@ export function StartView({ kind, record }: StartViewProps) {
           value={isReversed ? 'reversed' : 'forward'}
           onChange={(direction) => setIsReversed(direction === 'reversed')}
         />
+        <OfflineMapStrip kind={kind} record={record} />
       </Drawer>
     </MapStage>
   );

@@ -11,7 +11,7 @@ export interface Pass {
 /** Edges are merged up to this length, so that a search costs the same however dense the line. */
 const MERGED_EDGE_M = 5;
 /** `nearest` may be this share too far, which spares it every edge of a ring round the position. */
-const NEAREST_SLACK = 0.005;
+const NEAREST_SLACK = 0.02;
 
 /**
  * Finds the parts of a line near a position. The vertices are halved recursively, and each half

@@ -27,10 +27,10 @@ const MIN_MEASURED_S = 45;
 /** Faster than this is a wrong fix, or a leap in place, and not travel. */
 const MAX_SPEED_MPS = 50;
 const TIMED_STRETCH_M = 30;
-/** A stretch counts for at most this many times its plan, so that lunch is not slowness. */
-const MAX_SLOWDOWN = 4;
+/** A stretch counts for at most this many times the usual, so that lunch is not slowness. */
+const MAX_SLOWDOWN = 3;
 /** The plan weighs as much as this much walking, so the first minutes cannot swing the estimate. */
-const PLAN_WEIGHT_S = 600;
+const PLAN_WEIGHT_S = 300;
 
 /** Progress along the line knows the bends between two fixes, unless it leapt. */
 function travelledM(from: Checkpoint, to: Checkpoint): { distanceM: number; isAlong: boolean } {
@@ -64,7 +64,7 @@ export function trackPace(course: Course, pace: Pace, fix: Fix, alongM: number |
   } else if (alongM >= mark.alongM + TIMED_STRETCH_M) {
     const plannedS = course.plannedS(mark.alongM, alongM);
     next.plannedS += plannedS;
-    next.takenS += Math.min((t - mark.t) / 1000, MAX_SLOWDOWN * plannedS);
+    next.takenS += Math.min((t - mark.t) / 1000, MAX_SLOWDOWN * plannedS * paceFactor(pace));
     next.mark = markHere;
   }
   return next;

@@ -50,7 +50,13 @@ function foldsBack(a: Corner, b: Corner, c: Corner): boolean {
 export function findCrossing(vertices: readonly LatLon[]): [number, number] | null {
   const corners = cornersOf(vertices);
   if (corners.length < 3) return null;
-  const at = (index: number) => corners[index % corners.length]!;
+  // A ring round a pole closes a whole turn east or west of where it began.
+  const turns = Math.round(corners[corners.length - 1]!.x - corners[0]!.x);
+  const closed = [
+    ...corners,
+    ...corners.slice(0, 2).map((corner) => ({ ...corner, x: corner.x + turns })),
+  ];
+  const at = (order: number) => closed[order]!;
   // Swept from west to east, so that an edge is tried only against those beside it.
   const edges = corners
     .map((from, order) => {
@@ -68,7 +74,7 @@ export function findCrossing(vertices: readonly LatLon[]): [number, number] | nu
     if (foldsBack(from, to, at(order + 2))) return [from.index, to.index];
     for (let next = rank + 1; next < edges.length && edges[next]!.west <= east; next++) {
       const other = edges[next]!;
-      if (other.from === to || other.to === from) continue;
+      if (other.from.index === to.index || other.to.index === from.index) continue;
       if (meet(from, to, other.from, other.to)) return [from.index, other.from.index];
     }
   }

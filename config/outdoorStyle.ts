@@ -1,6 +1,6 @@
 /** How the Outdoor layer looks. The server draws tiles from it, and the app its legend. */
 export const OUTDOOR_COLORS = {
-  paper: '#F8F6EF',
+  paper: '#FCFAF2',
   ink: '#2F2B28',
   softInk: '#5C554E',
   halo: '#FBFAF5',
@@ -12,30 +12,47 @@ export const OUTDOOR_COLORS = {
   hut: '#8A3F22',
   service: '#52688A',
   green: '#3E6B43',
-  stipple: '#8F897F',
 } as const;
 
 const { ink, softInk, halo, water, waterEdge, waterInk, hut, service, green } = OUTDOOR_COLORS;
+
+/** Divides a tile's side, so that a pattern runs on from tile to tile. */
+export const PATTERN_SIZE = 32;
+
+/** Stroked SVG paths in a square of PATTERN_SIZE. */
+export const PATTERNS = {
+  dots: {
+    d: 'M3 4h.2M12 2h.2M21 6h.2M29 3h.2M7 12h.2M16 11h.2M26 14h.2M2 20h.2M11 21h.2M20 19h.2M29 24h.2M6 28h.2M15 29h.2M23 27h.2',
+    color: '#8F897F',
+    width: 1.2,
+  },
+  crags: {
+    d: 'M3 8l3-4 2 3M19 13l2-4 4 2M7 23l4-2 1 4M23 29l3-4 3 3',
+    color: '#9A9387',
+    width: 0.7,
+  },
+  ripples: { d: 'M2 4h7M18 12h7M6 20h7M22 28h7', color: waterEdge, width: 0.8 },
+};
 
 export interface AreaStyle {
   title: string;
   color: string;
   fromZoom: number;
   outline?: string;
-  isStippled?: boolean;
+  pattern?: keyof typeof PATTERNS;
 }
 
 /** Beneath the relief, from the bottom up. */
 export const GROUND_STYLES = {
-  farmland: { title: 'Farmland', color: '#F3F1DA', fromZoom: 10 },
-  grass: { title: 'Grassland', color: '#ECF1D5', fromZoom: 8 },
-  builtUp: { title: 'Built-up area', color: '#EBE3DB', fromZoom: 8 },
+  farmland: { title: 'Farmland', color: '#F8F3D8', fromZoom: 10 },
+  grass: { title: 'Grassland', color: '#F0F5D8', fromZoom: 8 },
+  builtUp: { title: 'Built-up area', color: '#F1E7DD', fromZoom: 8 },
   scrub: { title: 'Scrub, heath', color: '#DFEAC6', fromZoom: 9 },
-  forest: { title: 'Forest', color: '#C8E0B4', fromZoom: 6 },
-  wetland: { title: 'Marsh', color: '#D2E8DF', fromZoom: 11 },
+  forest: { title: 'Forest', color: '#CDE5B8', fromZoom: 6 },
+  wetland: { title: 'Marsh', color: '#DAEBDF', fromZoom: 11, pattern: 'ripples' },
   sand: { title: 'Sand', color: '#F7EDC8', fromZoom: 10 },
-  scree: { title: 'Scree', color: '#F1EEE8', fromZoom: 9, isStippled: true },
-  rock: { title: 'Rock', color: '#E0DDD9', fromZoom: 8 },
+  scree: { title: 'Scree', color: '#F6F2E8', fromZoom: 9, pattern: 'dots' },
+  rock: { title: 'Rock', color: '#EBE5DA', fromZoom: 8, pattern: 'crags' },
   glacier: { title: 'Glacier', color: '#EDF8FD', outline: '#8CC3DE', fromZoom: 6 },
 } satisfies Record<string, AreaStyle>;
 
@@ -139,8 +156,8 @@ export const WAY_STYLES = {
   },
   footway: {
     title: 'Footway, cycleway',
-    fromZoom: 15,
-    strokes: [{ color: '#8A8076', width: 0.9, dash: [3, 1.5] }],
+    fromZoom: 13,
+    strokes: [{ color: '#766C62', width: 1, dash: [3, 1.5] }],
   },
   track: trail('Track', 12, { color: '#85633A', width: 1.7, dash: [9, 2.5] }),
   path: trail('Path, not graded', 12, { color: '#5A5048', width: 1.15, dash: [3.5, 2] }),
@@ -159,7 +176,7 @@ export const WAY_STYLES = {
   viaFerrata: trail('Via ferrata', 13, { color: '#6A2C7E', width: 4, dash: [1, 2] }),
   serviceRoad: road('Service road', 14, 1.7, '#FFFFFF', '#A59D93'),
   street: road('Minor road', 12, 2.8, '#FFFFFF', '#938B81'),
-  secondaryRoad: road('Secondary road', 9, 3.6, '#FEF6C3', '#968A66'),
+  secondaryRoad: road('Secondary road', 10, 3.6, '#FEF6C3', '#968A66'),
   mainRoad: road('Main road', 7, 4.4, '#FBDD95', '#A08550'),
   motorway: road('Motorway', 6, 5, '#F5BE85', '#A2764A'),
   railway: {
@@ -195,7 +212,11 @@ const HOUSE = 'M7 1.2 13 7h-1.7v5.3H2.7V7H1Z';
 
 export const SYMBOL_STYLES = {
   peak: symbol('Peak', ink, 'M7 2.6 11.4 10.2H2.6Z'),
-  pass: symbol('Pass', ink, 'M2 2.5Q7 6 12 2.5v2Q7 8 2 4.5ZM2 11.5Q7 8 12 11.5v-2Q7 6 2 9.5Z'),
+  pass: symbol(
+    'Pass',
+    ink,
+    'M2.5 2Q6.5 7 2.5 12h1.6Q8 7 4.1 2ZM11.5 2Q7.5 7 11.5 12H9.9Q6 7 9.9 2Z',
+  ),
   hut: symbol('Staffed hut', hut, HOUSE, 'M5.8 8.4h2.4v3.9H5.8Z'),
   shelter: symbol('Shelter, open hut', hut, HOUSE, 'M7 3.4l2.8 2.7v4.7H4.2V6.1Z'),
   campsite: symbol('Campsite', green, 'M7 1.5 13 12H1Z', 'M7 7 9.2 12H4.8Z'),

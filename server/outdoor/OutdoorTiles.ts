@@ -18,7 +18,7 @@ export interface Edition {
   regions: Region[];
 }
 
-const fileName = ({ id }: Edition, { z, x, y }: TileAddress) => `${id}-${z}-${x}-${y}.webp`;
+const fileName = ({ id }: Edition, { z, x, y }: TileAddress) => `${id}-${z}-${x}-${y}`;
 
 /** Answers for tiles from the cache, and has each missing block drawn once. */
 export class OutdoorTiles {

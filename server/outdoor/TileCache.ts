@@ -2,15 +2,13 @@ import { randomUUID } from 'node:crypto';
 import { mkdir, readdir, readFile, rename, rm, stat, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { LRUCache } from 'lru-cache';
+import { wholeImageType } from '@/core/tiles/images';
 
 /** A file takes whole blocks of the disk, however small it is. */
 const DISK_BLOCK_BYTES = 4096;
 
 const onDisk = (bytes: number) =>
   Math.max(1, Math.ceil(bytes / DISK_BLOCK_BYTES)) * DISK_BLOCK_BYTES;
-
-/** A WebP file states its own length, which shows one that a power cut left short. */
-const isWhole = (image: Buffer) => image.length > 12 && image.readUInt32LE(4) + 8 === image.length;
 
 /** Drawn tiles as files. Past its cap, those unused for longest go. Its faults cost only a redraw. */
 export class TileCache {
@@ -44,7 +42,8 @@ export class TileCache {
   async read(name: string): Promise<Buffer | null> {
     if (!this.files.get(name)) return null;
     const image = await readFile(join(this.folder, name)).catch(this.onError);
-    return image && isWhole(image) ? image : null;
+    // A power cut can leave a file short.
+    return image && wholeImageType(image) ? image : null;
   }
 
   async write(name: string, image: Buffer): Promise<void> {

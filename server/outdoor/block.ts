@@ -20,5 +20,5 @@ export interface RenderJob {
   block: Block;
 }
 
-/** The block's tiles row by row, as WebP. */
+/** The block's tiles row by row. */
 export type RenderReply = { tiles: Buffer[] } | { error: string };

@@ -23,8 +23,8 @@ const styles = {
   town: { font: 'bold', size: 12, color: ink, fromZoom: 8 },
   island: { font: 'italic', size: 14, color: softInk, fromZoom: 8 },
   village: { font: 'bold', size: 11, color: ink, fromZoom: 11 },
-  peak: { font: 'regular', size: 10.5, color: ink, fromZoom: 9, showsHeight: true },
   hut: { font: 'bold', size: 10, color: hut, fromZoom: 12, nameFromZoom: 13, showsHeight: true },
+  peak: { font: 'regular', size: 10.5, color: ink, fromZoom: 9, showsHeight: true },
   shelter: {
     font: 'regular',
     size: 10,
@@ -47,6 +47,10 @@ export type LabelKind = keyof typeof styles;
 
 /** Where two labels compete for room, the earlier kind wins. */
 export const LABEL_STYLES: Record<LabelKind, LabelStyle> = styles;
+
+export function textSize(kind: LabelKind, zoom: number): number {
+  return LABEL_STYLES[kind].size * (zoom < 13 ? 0.9 : zoom < 16 ? 1 : 1.1);
+}
 
 /** No label reaches further than this from its point, so a block need look no further for them. */
 export const LABEL_REACH_PX = 200;

@@ -1,4 +1,5 @@
 import { createRequire } from 'node:module';
+import { join } from 'node:path';
 
 // Mapnik ships no types. This is the part of its API that we use.
 export interface MapnikImage {
@@ -7,13 +8,21 @@ export interface MapnikImage {
   encodeSync(format: string): Buffer;
 }
 
+type Extent = [west: number, south: number, east: number, north: number];
+
+interface MapnikDatasource {
+  featureset(query: {
+    extent: Extent;
+  }): { next(): { geometry(): { toJSON(): string } } | null } | null;
+}
+
 interface MapnikLayer {
-  datasource: unknown;
+  datasource: MapnikDatasource;
   styles: string[];
 }
 
 export interface MapnikMap {
-  extent: [west: number, south: number, east: number, north: number];
+  extent: Extent;
   fromStringSync(xml: string, options: { strict: boolean }): void;
   layers(): MapnikLayer[];
   add_layer(layer: MapnikLayer): void;
@@ -24,23 +33,28 @@ export interface MapnikMap {
 export interface Mapnik {
   Map: new (width: number, height: number) => MapnikMap;
   Layer: new (name: string, projection: string) => MapnikLayer;
-  Datasource: new (parameters: Record<string, string>) => unknown;
+  Datasource: new (parameters: Record<string, string>) => MapnikDatasource;
   Image: new (width: number, height: number) => MapnikImage;
   settings: { paths: { mapnik_index: string; input_plugins: string } };
   register_datasource(file: string): void;
   register_default_fonts(): void;
 }
 
-export const loadMapnik = (): Mapnik => createRequire(__filename)('@mapnik/mapnik');
+let loaded: Mapnik | undefined;
 
-let isInstalled: boolean | undefined;
+export function loadMapnik(): Mapnik {
+  if (!loaded) {
+    loaded = createRequire(__filename)('@mapnik/mapnik') as Mapnik;
+    loaded.register_datasource(join(loaded.settings.paths.input_plugins, 'geojson.input'));
+  }
+  return loaded;
+}
 
 /** Mapnik is an optional dependency, with no build for some machines. */
 export function hasMapnik(): boolean {
   try {
-    isInstalled ??= Boolean(loadMapnik());
+    return Boolean(loadMapnik());
   } catch {
-    isInstalled = false;
+    return false;
   }
-  return isInstalled;
 }

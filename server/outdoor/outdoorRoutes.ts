@@ -1,5 +1,6 @@
 import { join } from 'node:path';
 import { z } from 'zod';
+import { wholeImageType } from '@/core/tiles/images';
 import type { Api, ServerContext } from '@/server/context';
 import { notFound } from '@/server/errors';
 import { RegionList } from '@/server/regions/RegionList';
@@ -29,7 +30,7 @@ export async function outdoorRoutes(app: Api, { settings }: ServerContext): Prom
     '/tiles/outdoor/:z/:x/:y',
     {
       schema: {
-        summary: 'A tile of the Outdoor map, as 512-pixel WebP; 404 outside every region',
+        summary: 'A tile of the Outdoor map, 512 pixels square; 404 outside every region',
         params: z.object({ z: tileNumber, x: tileNumber, y: tileNumber }),
       },
     },
@@ -43,7 +44,7 @@ export async function outdoorRoutes(app: Api, { settings }: ServerContext): Prom
       if (request.headers['if-none-match'] === headers.etag)
         return reply.code(304).headers(headers).send();
       const image = await tiles.image(edition, request.params);
-      return reply.type('image/webp').headers(headers).send(image);
+      return reply.type(wholeImageType(image)!).headers(headers).send(image);
     },
   );
 }

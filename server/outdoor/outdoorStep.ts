@@ -1,11 +1,13 @@
+import { existsSync } from 'node:fs';
 import { writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
-import { boundsOf, centerOf, widthDeg } from '@/core/geo/bounds';
+import { boundsOf, centerOf, contains, widthDeg } from '@/core/geo/bounds';
 import { metresPerPixel } from '@/core/geo/mercator';
 import { simplify } from '@/core/geo/simplify';
 import { METRES_PER_DEGREE, RADIANS_PER_DEGREE } from '@/core/geo/sphere';
 import type { ImportedGround, ImportStep } from '@/server/regions/importStep';
 import type { OsmFeature, PolygonRings, Position, Tags } from '@/server/regions/osm/features';
+import { positionInside } from '@/server/search/placeOfFeature';
 import type { LatLon } from '@/types/geo';
 import {
   DETAIL_ZOOMS,
@@ -22,6 +24,7 @@ import { FeatureFiles } from './prepare/FeatureFiles';
 import { labelOf, nameOf, type Label } from './prepare/labels';
 import { placeLabels } from './prepare/placeLabels';
 import { Sea } from './prepare/Sea';
+import { passageHeadingDeg, wayFinder } from './prepare/surroundings';
 
 const TOLERANCE_PX = 0.3;
 const SMALLEST_AREA_PX = 1.5;
@@ -53,7 +56,8 @@ class OutdoorStep implements ImportStep {
 
   add(feature: OsmFeature) {
     const { tags } = feature;
-    if (feature.type === 'node') return this.addLabel(tags, [feature.position]);
+    if (feature.type === 'node')
+      return this.addLabel(tags, () => ({ ...toLatLon(feature.position), widthM: 0 }));
     if (feature.type === 'area') return this.addArea(tags, feature.polygons);
 
     const { positions, isClosed } = feature;
@@ -64,15 +68,16 @@ class OutdoorStep implements ImportStep {
       this.addLine({ theme: 'water', kind: 'coast', fromZoom: MIN_ZOOM }, '', positions);
     }
     for (const drawing of lineDrawings(tags)) {
-      const isNumbered = tags.ref && drawing.fromZoom < 10;
+      const isNumbered = tags.ref && drawing.fromZoom < 11;
       this.addLine(drawing, nameOf(isNumbered ? { name: tags.ref! } : tags), positions);
     }
   }
 
   async finish({ bounds, terrain, report }: ImportedGround) {
     report('Preparing the Outdoor map');
+    const labels = this.labels.filter((label) => contains(bounds, label));
     // Terrain sets have no files for the open sea. That tells only where no file for land is missing.
-    const hasAllTerrain = this.labels.every(({ lat, lon }) => terrain.heightAt(lat, lon) !== null);
+    const hasAllTerrain = labels.every(({ lat, lon }) => terrain.heightAt(lat, lon) !== null);
     const isAtSeaLevel = (lat: number, lon: number) => {
       const heightM = terrain.heightAt(lat, lon);
       return heightM === null ? hasAllTerrain : heightM <= 0;
@@ -82,24 +87,32 @@ class OutdoorStep implements ImportStep {
       const parts = rings.map((ring) => [ring]);
       this.addPolygons({ theme: 'sea', kind: 'sea', fromZoom: MIN_ZOOM }, parts);
     }
-    for (let zoom = MIN_ZOOM; zoom <= MAX_ZOOM; zoom++) {
-      for (const { label, text, offsetPx } of placeLabels(this.labels, zoom)) {
-        const [dx = 0, dy = 0] = offsetPx.map(Math.round);
-        const point = { type: 'Point' as const, coordinates: project(label) };
-        this.files.add(labelFile(zoom), point, { kind: label.kind, text, dx, dy });
-      }
+    await this.files.close();
+
+    const waysFile = join(this.folder, themeFile('ways', MAX_ZOOM));
+    const waysAround = existsSync(waysFile) ? wayFinder(waysFile) : () => [];
+    for (const { label, zoom, text, offsetPx } of placeLabels(labels, bounds, waysAround)) {
+      const [dx, dy] = offsetPx;
+      const turn = label.kind === 'pass' ? passageHeadingDeg(terrain, label) : 0;
+      const point = { type: 'Point' as const, coordinates: project(label) };
+      this.files.add(labelFile(zoom), point, { kind: label.kind, text, dx, dy, turn });
     }
     await this.files.close();
     await writeFile(join(this.folder, READY_FILE), '');
   }
 
-  private addLabel(tags: Tags, shape: Position[]) {
-    const label = labelOf(tags, () => measure(shape.map(toLatLon)));
+  private addLabel(...source: Parameters<typeof labelOf>) {
+    const label = labelOf(...source);
     if (label) this.labels.push(label);
   }
 
   private addArea(tags: Tags, polygons: PolygonRings[]) {
-    if (polygons[0]) this.addLabel(tags, polygons[0][0]!);
+    const [largest] = polygons;
+    if (!largest) return;
+    this.addLabel(tags, () => ({
+      ...measure(largest[0]!.map(toLatLon)),
+      ...toLatLon(positionInside(largest)),
+    }));
     for (const drawing of areaDrawings(tags)) {
       for (const polygon of polygons) this.addPolygons(drawing, [polygon]);
     }

@@ -1,8 +1,8 @@
 import { SAMPLE_ISLAND } from '@/config/sampleIsland';
-import { EAST_TOP, NORTH_TOP, STREAMS, SUMMIT, TARN, WEST_TOP } from './landform';
+import { EAST_TOP, NORTH_TOP, SHORE, STREAMS, SUMMIT, TARN, WEST_TOP } from './landform';
 import { OsmFile, type Tags } from './OsmFile';
 import type { Relief } from './relief';
-import { drawn, meander, named, noise, rounded, toLatLon, type Spot } from './sketch';
+import { drawn, meander, named, noise, roughened, rounded, toLatLon, type Spot } from './sketch';
 
 const { spots } = SAMPLE_ISLAND;
 const VILLAGE = named('village');
@@ -26,7 +26,7 @@ const loop = (grade: string) => path(grade, 'Storybook Loop');
 
 /** Start, the bends on the way, end, tags. */
 const TRAILS: [Spot, string, Spot, Tags][] = [
-  [CAR_PARK, '-620 -1700, -850 -1500, -960 -1180', SPRING, loop('hiking')],
+  [CAR_PARK, '-620 -1700, -520 -1520, -850 -1440, -960 -1180', SPRING, loop('hiking')],
   [
     SPRING,
     `-560 -800, -420 -660, -820 -640, -900 -560, -480 -500, -380 -420, -760 -390, -830 -320,
@@ -37,7 +37,7 @@ const TRAILS: [Spot, string, Spot, Tags][] = [
   [TARN_FORK, '-590 240', HUT, loop('mountain_hiking')],
   [
     HUT,
-    '-800 600, -900 740, -600 830, -560 900, -950 960, -1000 1030, -760 1110',
+    '-560 640, -900 740, -600 830, -560 900, -950 960, -1000 1030, -760 1110',
     PASS,
     loop('mountain_hiking'),
   ],
@@ -55,7 +55,7 @@ const TRAILS: [Spot, string, Spot, Tags][] = [
     FARM,
     loop('hiking'),
   ],
-  [TARN_FORK, '-300 110, -40 170, 60 400, -80 650, -380 660', HUT, path('hiking')],
+  [TARN_FORK, '-300 130, -40 170, 90 400, -80 620, -380 620', HUT, path('hiking')],
   [PASS, '-1150 1060, -1400 990', WEST_TOP, path('demanding_mountain_hiking')],
   [SUMMIT, '520 1750, 660 2150, 720 2450', NORTH_TOP, path('alpine_hiking', 'Dragon Ridge')],
   [
@@ -83,7 +83,7 @@ const STREETS: [Spot, string, Spot, Tags][] = [
 ];
 
 const POINTS: [Spot, Tags][] = [
-  [[-1900, -3900], { place: 'island', name: SAMPLE_ISLAND.name }],
+  [[-50, -3450], { place: 'island', name: SAMPLE_ISLAND.name }],
   [VILLAGE, { place: 'village', name: spots.village.name }],
   [FARM, { place: 'hamlet', name: 'Moonshine Farm' }],
   [COVE, { tourism: 'camp_site', name: 'Castaway Cove' }],
@@ -108,7 +108,7 @@ const distanceM = (a: Spot, b: Spot) => Math.hypot(a[0] - b[0], a[1] - b[1]);
 const GROUND: [Tags, (spot: Spot, heightM: number) => number][] = [
   [
     { natural: 'grassland' },
-    (spot, heightM) => Math.min(heightM - 3, 860 + 110 * noise(spot[0], spot[1], 700) - heightM),
+    (spot, heightM) => Math.min(heightM - 0.5, 860 + 110 * noise(spot[0], spot[1], 700) - heightM),
   ],
   [
     { natural: 'wood' },
@@ -123,7 +123,8 @@ const GROUND: [Tags, (spot: Spot, heightM: number) => number][] = [
   [
     { natural: 'water', water: 'lake', name: 'Mirror Tarn' },
     (spot) =>
-      TARN.radiusM * (0.85 + 0.3 * noise(spot[0], spot[1], 330)) - distanceM(spot, TARN.center),
+      TARN.radiusM * (0.9 + 0.3 * noise(spot[0], spot[1], 330)) -
+      Math.hypot(spot[0] - TARN.center[0], 1.35 * (spot[1] - TARN.center[1])),
   ],
 ];
 
@@ -153,7 +154,7 @@ export function mapIsland(relief: Relief): OsmFile {
     file.addNode(toLatLon(spot), { ...tags, ele: relief.heightAt(spot).toFixed(0) });
   }
   for (const [from, bends, to, tags] of TRAILS) {
-    addLine(rounded(meander([from, ...drawn(bends), to], 16, 55), 2), tags);
+    addLine(rounded(roughened(rounded([from, ...drawn(bends), to], 1)), 1), tags);
   }
   for (const [from, bends, to, tags] of STREETS) {
     const street = meander(rounded([from, ...drawn(bends), to], 2), 1, 22);
@@ -163,9 +164,7 @@ export function mapIsland(relief: Relief): OsmFile {
   for (const { name, course } of STREAMS) {
     addLine(rounded(course, 1), { waterway: 'stream', ...(name && { name }) });
   }
-  for (const [coast] of relief.areasWhere((_, heightM) => heightM)) {
-    addLine(rounded(coast!, 1), { natural: 'coastline' });
-  }
+  addLine(rounded(SHORE, 1), { natural: 'coastline' });
   for (const [tags, score] of GROUND) {
     for (const rings of relief.areasWhere(score)) {
       file.addMultipolygon(

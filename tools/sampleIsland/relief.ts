@@ -1,30 +1,34 @@
 import { contours } from 'd3-contour';
+import type { Position } from '@/server/regions/osm/features';
+import { crossingsOf } from '@/server/regions/osm/multipolygon';
 import { RIDGES, SHORE, STREAMS, SUMMIT, TARN } from './landform';
 import { noise, type Spot } from './sketch';
 
 const CELL_M = 25;
 export const REACH_M = 4500;
 const SIZE = (2 * REACH_M) / CELL_M + 1;
-const EROSION_ROUNDS = 12;
-const NEIGHBOURS = [-SIZE - 1, -SIZE, -SIZE + 1, -1, 1, SIZE - 1, SIZE, SIZE + 1];
 
 const spotOf = (cell: number): Spot => [
   (cell % SIZE) * CELL_M - REACH_M,
   Math.floor(cell / SIZE) * CELL_M - REACH_M,
 ];
 
-/** The island's heights on a square grid, south row first; the sea is below 0. */
+/** The island's heights on a square grid, south row first. */
 export class Relief {
   private readonly heights = new Float64Array(SIZE * SIZE);
 
   constructor() {
-    const frame = [SHORE, ...RIDGES, ...STREAMS.map(({ course }) => course)].flat();
-    const pins = Float64Array.from(
-      frame.flatMap(([east, north, height = 0]) => [east, north, height]),
-    );
-    this.heights.forEach((_, cell) => (this.heights[cell] = drape(spotOf(cell), pins)));
-    for (let round = 0; round < EROSION_ROUNDS; round++) this.erode();
-    this.heights.forEach((height, cell) => (this.heights[cell] = finish(spotOf(cell), height)));
+    const crests = pinsOf(RIDGES.flat());
+    const floors = pinsOf([...SHORE, ...STREAMS.flatMap(({ course }) => course)]);
+    const shore = SHORE.map(([eastM, northM]): Position => [eastM, northM]);
+    for (let start = 0; start < this.heights.length; start += SIZE) {
+      const crossings = crossingsOf(shore, spotOf(start)[1]);
+      for (let cell = start; cell < start + SIZE; cell++) {
+        const spot = spotOf(cell);
+        const isAshore = crossings.filter((eastM) => eastM > spot[0]).length % 2 === 1;
+        this.heights[cell] = isAshore ? finish(spot, drape(spot, crests, floors)) : 0;
+      }
+    }
   }
 
   heightAt([eastM, northM]: Spot): number {
@@ -36,7 +40,7 @@ export class Relief {
     return along(cell) * (1 - (y % 1)) + along(cell + SIZE) * (y % 1);
   }
 
-  /** The polygons where `score` is positive: an outer ring, anticlockwise, and its holes. */
+  /** The polygons where `score` is positive: an outer ring and its holes. */
   areasWhere(score: (spot: Spot, heightM: number) => number): Spot[][][] {
     const scores = Array.from(this.heights, (height, cell) => score(spotOf(cell), height));
     const toSpot = ([x = 0, y = 0]: number[]): Spot => [
@@ -48,54 +52,35 @@ export class Relief {
       .contour(scores, 0)
       .coordinates.map((rings) => rings.filter((ring) => ring.length > 14))
       .filter((rings) => rings.length > 0)
-      .map((rings) => rings.map((ring) => ring.map(toSpot).reverse()));
-  }
-
-  /** Lets rain run downhill and cut gullies, the deeper the more of it gathers. */
-  private erode() {
-    const { heights } = this;
-    const land = Uint32Array.from(heights.keys()).filter((cell) => heights[cell]! > 0);
-    const flow = new Float64Array(heights.length).fill(1);
-    for (const cell of land.sort((a, b) => heights[b]! - heights[a]!)) {
-      let outlet = cell;
-      let steepest = 0;
-      for (const step of NEIGHBOURS) {
-        const isStraight = Math.abs(step) === 1 || Math.abs(step) === SIZE;
-        const fall = (heights[cell]! - heights[cell + step]!) / (isStraight ? 1 : Math.SQRT2);
-        if (fall > steepest) [outlet, steepest] = [cell + step, fall];
-      }
-      flow[outlet]! += flow[cell]!;
-      const cut = steepest * Math.min(0.3, 0.035 * Math.sqrt(flow[cell]! - 1));
-      const around =
-        heights[cell - 1]! + heights[cell + 1]! + heights[cell - SIZE]! + heights[cell + SIZE]!;
-      heights[cell] = Math.max(0.1, heights[cell]! * 0.88 + around * 0.03 - cut);
-    }
+      .map((rings) => rings.map((ring) => ring.map(toSpot)));
   }
 }
 
-function isAshore([eastM, northM]: Spot): boolean {
-  return SHORE.reduce((inside, [east, north], index) => {
-    const [lastEast, lastNorth] = SHORE.at(index - 1)!;
-    if (north > northM === lastNorth > northM) return inside;
-    const crossingM = east + ((northM - north) * (lastEast - east)) / (lastNorth - north);
-    return crossingM > eastM !== inside;
-  }, false);
-}
+const pinsOf = (spots: Spot[]) =>
+  Float64Array.from(spots.flatMap(([east, north, height = 0]) => [east, north, height]));
 
-/** Hangs the ground between the points of the shore, ridges and valleys, and roughens it. */
-function drape(spot: Spot, pins: Float64Array): number {
-  if (!isAshore(spot)) return -8;
-  const [eastM, northM] = spot;
+/** The distance to the nearest pins, and their height. Blending them leaves no steps. */
+function nearest([eastM, northM]: Spot, pins: Float64Array) {
   let weights = 0;
   let sum = 0;
   for (let index = 0; index < pins.length; index += 3) {
-    const squareM2 = (pins[index]! - eastM) ** 2 + (pins[index + 1]! - northM) ** 2 + 4000;
-    const weight = 1 / (squareM2 * Math.sqrt(squareM2));
+    const squareM2 = (pins[index]! - eastM) ** 2 + (pins[index + 1]! - northM) ** 2 + 100;
+    const weight = 1 / (squareM2 * squareM2 * squareM2);
     weights += weight;
     sum += weight * pins[index + 2]!;
   }
-  const heightM = sum / weights;
-  return heightM + Math.min(heightM / 8, 26) * noise(eastM, northM, 520);
+  return { distanceM: weights ** (-1 / 6), heightM: sum / weights };
+}
+
+/** Hangs the ground from the ridges down to the shore and the streams, and ribs it. */
+function drape(spot: Spot, crests: Float64Array, floors: Float64Array): number {
+  const crest = nearest(spot, crests);
+  const floor = nearest(spot, floors);
+  const share = floor.distanceM / (floor.distanceM + crest.distanceM);
+  const ribs =
+    0.45 - Math.abs(noise(spot[0], spot[1], 1100)) - 0.3 * Math.abs(noise(spot[1], spot[0], 420));
+  const reliefM = crest.heightM - floor.heightM;
+  return Math.max(1, floor.heightM + reliefM * (share ** 1.15 + 0.7 * share * (1 - share) * ribs));
 }
 
 /** Raises the summit to its stated height and levels the tarn. */

@@ -66,6 +66,15 @@ export function meander(corners: Spot[], swayM: number, stepM: number): Spot[] {
   });
 }
 
+/** Gives a line the small bends of a trodden path, and leaves both ends where they are. */
+export function roughened(corners: Spot[]): Spot[] {
+  const line = meander(corners, 1, 22);
+  return line.map(([east, north], index) => {
+    const swayM = 2.5 * Math.min(5, index, line.length - 1 - index);
+    return [east + swayM * noise(east, north, 150), north + swayM * noise(north, east, 150)];
+  });
+}
+
 /** Rounds the corners off and leaves both ends where they are. */
 export function rounded(corners: Spot[], passes = 3): Spot[] {
   if (passes === 0) return corners;

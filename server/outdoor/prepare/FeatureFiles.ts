@@ -23,7 +23,7 @@ export class FeatureFiles {
     this.pending.set(name, isFull ? '' : text);
   }
 
-  /** Ends each file and builds its spatial index beside it. */
+  /** Ends each file begun so far, and builds its spatial index beside it. */
   async close(): Promise<void> {
     const indexer = loadMapnik().settings.paths.mapnik_index;
     for (const [name, text] of this.pending) {
@@ -32,5 +32,6 @@ export class FeatureFiles {
       const { stderr } = await promisify(execFile)(indexer, [file]);
       if (!existsSync(`${file}.index`)) throw new Error(`Cannot index ${name}: ${stderr}`);
     }
+    this.pending.clear();
   }
 }

@@ -1,4 +1,5 @@
 import { clipPolyline, type BoundingBox } from 'lineclip';
+import { splitAt180 } from '@/server/outdoor/splitAt180';
 import { isSamePosition, type Position } from '@/server/regions/osm/features';
 import type { Bounds } from '@/types/geo';
 
@@ -118,21 +119,14 @@ export class Sea {
   }
 
   /** A cell with no coast in it is sea if nothing is mapped there and `isAtSeaLevel` all over. */
-  *areas({ w, s, e, n }: Bounds, isAtSeaLevel: (lat: number, lon: number) => boolean) {
+  *areas(bounds: Bounds, isAtSeaLevel: (lat: number, lon: number) => boolean) {
     if (this.coastlines.size === 0) return;
-    const spans =
-      w <= e
-        ? [[w, e] as const]
-        : ([
-            [w, 180],
-            [-180, e],
-          ] as const);
-    for (const [from, to] of spans) {
-      for (const [key, cell] of cellsUnder([from, s, to, n])) {
+    for (const { w, s, e, n } of splitAt180(bounds)) {
+      for (const [key, cell] of cellsUnder([w, s, e, n])) {
         const box: BoundingBox = [
-          Math.max(cell[0], from),
+          Math.max(cell[0], w),
           Math.max(cell[1], s),
-          Math.min(cell[2], to),
+          Math.min(cell[2], e),
           Math.min(cell[3], n),
         ];
         const coast = clipped(this.coastlines.get(key) ?? [], box);

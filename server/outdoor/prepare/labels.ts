@@ -1,6 +1,7 @@
 import { metresPerPixel } from '@/core/geo/mercator';
 import { LABEL_STYLES, type LabelKind } from '@/server/outdoor/labelStyles';
 import type { Tags } from '@/server/regions/osm/features';
+import { taggedHeightM } from '@/server/search/placeOfFeature';
 import type { LatLon } from '@/types/geo';
 import { LAKE_TAGS, tagMatcher } from './classify';
 
@@ -8,6 +9,8 @@ export interface Label extends LatLon {
   kind: LabelKind;
   name: string;
   heightM: number | null;
+  /** Of an area; 0 for a point. */
+  widthM: number;
   fromZoom: number;
   /** Decides between labels of one kind: the greater wins. */
   weight: number;
@@ -34,7 +37,6 @@ const labelKind = tagMatcher<LabelKind>({
 const MAX_NAME_LENGTH = 60;
 /** A lake is named from the zoom at which it is about this wide. */
 const NAMED_AREA_PX = 14;
-const METRES_PER_FOOT = 0.3048;
 const WITHIN_THE_FONT =
   /^[\p{sc=Latn}\p{sc=Grek}\p{sc=Cyrl}\p{sc=Armn}\p{sc=Geor}\p{M}\p{N}\p{P}\p{S} ]+$/u;
 
@@ -47,18 +49,12 @@ export function nameOf(tags: Tags): string {
   return name?.trim() ?? '';
 }
 
-/** No height is better than a wrong one, so anything but plain metres or feet is left out. */
-function heightOf({ ele = '' }: Tags): number | null {
-  const [, number, unit] = /^(-?\d{1,5}(?:\.\d+)?) ?(m|ft)?$/.exec(ele) ?? [];
-  return number ? Math.round(Number(number) * (unit === 'ft' ? METRES_PER_FOOT : 1)) : null;
-}
-
-/** `locate` is called only for a feature that gets a label; `widthM` is 0 for a node. */
+/** `locate` is called only for a feature that gets a label. */
 export function labelOf(tags: Tags, locate: () => LatLon & { widthM: number }): Label | null {
   const kind = labelKind(tags);
   if (!kind || tags.access === 'private' || tags.water === 'river') return null;
   const { widthM, ...position } = locate();
-  const heightM = LABEL_STYLES[kind].showsHeight ? heightOf(tags) : null;
+  const heightM = LABEL_STYLES[kind].showsHeight ? taggedHeightM(tags) : null;
   let { fromZoom } = LABEL_STYLES[kind];
   if (kind === 'lake') {
     const fittingZoom = Math.log2((NAMED_AREA_PX * metresPerPixel(position.lat, 0)) / widthM);
@@ -70,5 +66,5 @@ export function labelOf(tags: Tags, locate: () => LatLon & { widthM: number }): 
   const name = nameOf(tags);
   if (kind === 'peak' && !name) fromZoom = 13;
   const weight = heightM ?? (Number(tags.population) || widthM);
-  return { ...position, kind, name, heightM, fromZoom, weight };
+  return { ...position, kind, name, heightM, widthM, fromZoom, weight };
 }

@@ -1,26 +1,43 @@
 import { SYMBOL_SIZE, SYMBOL_STYLES } from '@/config/outdoorStyle';
-import { mercatorX, mercatorY, TILE_SIZE_PX } from '@/core/geo/mercator';
-import { LABEL_REACH_PX, LABEL_STYLES } from '@/server/outdoor/labelStyles';
+import { contains } from '@/core/geo/bounds';
+import {
+  latAtMercatorY,
+  lonAtMercatorX,
+  mercatorX,
+  mercatorY,
+  metresPerPixel,
+  TILE_SIZE_PX,
+} from '@/core/geo/mercator';
+import { LABEL_REACH_PX, LABEL_STYLES, textSize } from '@/server/outdoor/labelStyles';
+import { MAX_ZOOM, WORLD_M } from '@/server/outdoor/mapFiles';
+import type { Bounds } from '@/types/geo';
 import type { Label } from './labels';
 
 export type Box = [left: number, top: number, right: number, bottom: number];
+type Offset = [rightPx: number, downPx: number];
+/** Projected metres from a label's point. */
+type WayPoint = [east: number, north: number];
 
 export interface PlacedLabel {
   label: Label;
+  zoom: number;
   /** Broken into lines; empty where only the symbol found room. */
   text: string;
-  /** From the point to the middle of the text, rightwards and downwards. */
-  offsetPx: [number, number];
+  /** From the point to the middle of the text. */
+  offsetPx: Offset;
   boxes: Box[];
 }
 
 const KIND_ORDER = Object.keys(LABEL_STYLES);
 const LINE_LENGTH = 16;
 const LINE_HEIGHT_EM = 1.17;
-const CELL_PX = 64;
+const NAME_GAP_PX = 3;
+const ALL_PEAKS_FROM_ZOOM = 13;
+const CELL_PX = 128;
+const CELLS_A_SIDE = (TILE_SIZE_PX * 2 ** MAX_ZOOM) / CELL_PX;
 
 class TakenRoom {
-  private readonly cells = new Map<string, Box[]>();
+  private readonly cells = new Map<number, Box[]>();
 
   isFree([left, top, right, bottom]: Box, gapPx: number): boolean {
     const box: Box = [left - gapPx, top - gapPx, right + gapPx, bottom + gapPx];
@@ -34,10 +51,11 @@ class TakenRoom {
   }
 }
 
-function cellsOf([left, top, right, bottom]: Box): string[] {
+function cellsOf([left, top, right, bottom]: Box): number[] {
   const cells = [];
   for (let x = Math.floor(left / CELL_PX); x * CELL_PX <= right; x++) {
-    for (let y = Math.floor(top / CELL_PX); y * CELL_PX <= bottom; y++) cells.push(`${x} ${y}`);
+    for (let y = Math.floor(top / CELL_PX); y * CELL_PX <= bottom; y++)
+      cells.push(x * CELLS_A_SIDE + y);
   }
   return cells;
 }
@@ -70,64 +88,133 @@ function linesOf({ kind, name, heightM }: Label, zoom: number): string[] {
   return heightM === null ? wrap(name) : [...wrap(name), String(heightM)];
 }
 
-/** Far out, only the highest peak of a neighbourhood is named. */
-function gapFor({ kind }: Label, zoom: number): number {
-  return kind === 'peak' && zoom < 13 ? 22 : 3;
+const boxAround = (x: number, y: number, halfWidth: number, halfHeight = halfWidth): Box => [
+  x - halfWidth,
+  y - halfHeight,
+  x + halfWidth,
+  y + halfHeight,
+];
+
+/** The room that a label wants between itself and the next of its kind. */
+function solitudePx({ kind }: Label, zoom: number): number {
+  // Far out, only the highest peak of a neighbourhood is named.
+  if (kind === 'peak' && zoom < ALL_PEAKS_FROM_ZOOM) return 34;
+  return kind === 'carPark' ? 14 : 0;
 }
 
-function place(label: Label, zoom: number, room: TakenRoom): PlacedLabel | null {
-  const x = mercatorX(label.lon) * TILE_SIZE_PX * 2 ** zoom;
-  const y = mercatorY(label.lat) * TILE_SIZE_PX * 2 ** zoom;
-  const boxAt = ([dx, dy]: [number, number], halfWidth: number, halfHeight: number): Box => [
-    x + dx - halfWidth,
-    y + dy - halfHeight,
-    x + dx + halfWidth,
-    y + dy + halfHeight,
-  ];
-  const radius = label.kind in SYMBOL_STYLES ? SYMBOL_SIZE / 2 : 0;
-  const symbolBoxes = radius ? [boxAt([0, 0], radius, radius)] : [];
-  const gapPx = gapFor(label, zoom);
-  if (!symbolBoxes.every((box) => room.isFree(box, label.kind === 'carPark' ? 14 : gapPx - 3)))
-    return null;
+/** The labels of one zoom, laid on the map one after another. */
+class Layout {
+  private readonly room = new TakenRoom();
+  private readonly roomByKind = new Map<string, TakenRoom>();
+  private readonly worldPx: number;
 
-  const lines = linesOf(label, zoom);
-  const { size, font } = LABEL_STYLES[label.kind];
-  const halfWidth = (Math.max(0, ...lines.map(widthEm)) * size * (font === 'bold' ? 1.13 : 1)) / 2;
-  const halfHeight = (lines.length * size * LINE_HEIGHT_EM) / 2;
-  const [beside, beyond] = [halfWidth + radius + 2, halfHeight + radius];
-  const around: [number, number][] = [
-    [0, -beyond],
-    [0, beyond],
-    [beside, 0],
-    [-beside, 0],
-  ];
-  const offsets: [number, number][] = radius ? around : [[0, 0], ...around];
-  const canBeWritten = lines.length > 0 && beside + halfWidth < LABEL_REACH_PX;
-  const offsetPx =
-    canBeWritten &&
-    offsets.find((offset) => room.isFree(boxAt(offset, halfWidth, halfHeight), gapPx));
-
-  if (offsetPx) {
-    const boxes = [...symbolBoxes, boxAt(offsetPx, halfWidth, halfHeight)];
-    return { label, text: lines.join('\n'), offsetPx, boxes };
+  constructor(
+    private readonly zoom: number,
+    private readonly bounds: Bounds,
+  ) {
+    this.worldPx = TILE_SIZE_PX * 2 ** zoom;
   }
-  const standsAlone = radius > 0 && (label.kind !== 'peak' || zoom >= 13);
-  return standsAlone ? { label, text: '', offsetPx: [0, 0], boxes: symbolBoxes } : null;
+
+  place(label: Label, ways: WayPoint[]): PlacedLabel | null {
+    const x = mercatorX(label.lon) * this.worldPx;
+    const y = mercatorY(label.lat) * this.worldPx;
+    const kin = this.roomByKind.get(label.kind) ?? new TakenRoom();
+    this.roomByKind.set(label.kind, kin);
+    const hasSymbol = label.kind in SYMBOL_STYLES;
+    const symbol = boxAround(x, y, SYMBOL_SIZE / 2);
+    if (
+      hasSymbol &&
+      !(this.room.isFree(symbol, 0) && kin.isFree(symbol, solitudePx(label, this.zoom)))
+    )
+      return null;
+
+    const name = this.findRoomForName(label, x, y, ways);
+    const standsAlone = hasSymbol && (label.kind !== 'peak' || this.zoom >= ALL_PEAKS_FROM_ZOOM);
+    if (!name && !standsAlone) return null;
+    const boxes = [...(hasSymbol ? [symbol] : []), ...(name ? [name.box] : [])];
+    for (const box of boxes) this.room.take(box);
+    if (solitudePx(label, this.zoom)) kin.take(symbol);
+    return {
+      label,
+      zoom: this.zoom,
+      text: name?.text ?? '',
+      offsetPx: name?.offsetPx ?? [0, 0],
+      boxes,
+    };
+  }
+
+  private findRoomForName(label: Label, x: number, y: number, ways: WayPoint[]) {
+    const { kind, widthM, lat } = label;
+    const lines = linesOf(label, this.zoom);
+    if (lines.length === 0) return undefined;
+    const size = textSize(kind, this.zoom);
+    const halfWidth =
+      (Math.max(...lines.map(widthEm)) * size * (LABEL_STYLES[kind].font === 'bold' ? 1.13 : 1)) /
+      2;
+    const halfHeight = (lines.length * size * LINE_HEIGHT_EM) / 2;
+
+    // A name goes beside a symbol, or beside a lake that it would hide.
+    const lakeRadius = kind === 'lake' ? widthM / metresPerPixel(lat, this.zoom) / 2 : Infinity;
+    const radius =
+      kind in SYMBOL_STYLES ? SYMBOL_SIZE / 2 : lakeRadius < halfWidth ? lakeRadius + 2 : 0;
+    const [beside, beyond] = [Math.ceil(halfWidth + radius + 2), Math.ceil(halfHeight + radius)];
+    if (beside + halfWidth > LABEL_REACH_PX) return undefined;
+    const around: Offset[] = [
+      [0, -beyond],
+      [0, beyond],
+      [beside, 0],
+      [-beside, 0],
+    ];
+    const metresPerPx = WORLD_M / this.worldPx;
+    const hiddenWay = ([right, down]: Offset) =>
+      ways.filter(
+        ([east, north]) =>
+          Math.abs(east / metresPerPx - right) < halfWidth &&
+          Math.abs(north / metresPerPx + down) < halfHeight,
+      ).length;
+    // The side that hides the least of the paths to the place comes first.
+    const hidden = new Map(around.map((offset) => [offset, hiddenWay(offset)]));
+    around.sort((a, b) => hidden.get(a)! - hidden.get(b)!);
+    return (radius ? around : [[0, 0] as Offset, ...around])
+      .map((offsetPx) => ({
+        text: lines.join('\n'),
+        offsetPx,
+        box: boxAround(x + offsetPx[0], y + offsetPx[1], halfWidth, halfHeight),
+      }))
+      .find(({ box }) => this.isInRegion(box) && this.room.isFree(box, NAME_GAP_PX));
+  }
+
+  private isInRegion([left, top, right, bottom]: Box): boolean {
+    const holds = (x: number, y: number) =>
+      contains(this.bounds, {
+        lat: latAtMercatorY(y / this.worldPx),
+        lon: lonAtMercatorX(x / this.worldPx),
+      });
+    return holds(left, top) && holds(right, bottom);
+  }
 }
 
 /**
- * Decides for a whole region which labels a zoom shows, and on which side. Mapnik would decide
+ * Decides for a whole region which labels each zoom shows, and on which side. Mapnik would decide
  * block by block, and two blocks that disagree cut a label in half.
  */
-export function* placeLabels(labels: Label[], zoom: number): Generator<PlacedLabel> {
-  const room = new TakenRoom();
-  const contenders = labels
-    .filter(({ fromZoom }) => fromZoom <= zoom)
-    .sort((a, b) => KIND_ORDER.indexOf(a.kind) - KIND_ORDER.indexOf(b.kind) || b.weight - a.weight);
+export function* placeLabels(
+  labels: Label[],
+  bounds: Bounds,
+  waysAround: (label: Label) => WayPoint[],
+): Generator<PlacedLabel> {
+  const layouts = Array.from({ length: MAX_ZOOM + 1 }, (_, zoom) => new Layout(zoom, bounds));
+  const contenders = [...labels].sort(
+    (a, b) => KIND_ORDER.indexOf(a.kind) - KIND_ORDER.indexOf(b.kind) || b.weight - a.weight,
+  );
   for (const label of contenders) {
-    const placed = place(label, zoom, room);
-    if (!placed) continue;
-    placed.boxes.forEach((box) => room.take(box));
-    yield placed;
+    const ways =
+      label.kind in SYMBOL_STYLES && label.kind !== 'carPark' && linesOf(label, MAX_ZOOM).length > 0
+        ? waysAround(label)
+        : [];
+    for (const layout of layouts.slice(label.fromZoom)) {
+      const placed = layout.place(label, ways);
+      if (placed) yield placed;
+    }
   }
 }

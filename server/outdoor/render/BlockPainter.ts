@@ -1,8 +1,5 @@
 import { statSync } from 'node:fs';
-import { join } from 'node:path';
 import { promisify } from 'node:util';
-import { contains } from '@/core/geo/bounds';
-import { latAtMercatorY, lonAtMercatorX } from '@/core/geo/mercator';
 import {
   BLOCK_IMAGE_PX,
   BLOCK_TILES,
@@ -15,17 +12,18 @@ import { loadMapnik, type MapnikMap } from '@/server/outdoor/mapnik';
 import { regionPart, type Region } from '@/server/regions/RegionList';
 import { cellSize, listCells } from '@/server/regions/terrain/hgt';
 import { Terrain } from '@/server/regions/terrain/Terrain';
+import { clearOutside } from './clearOutside';
 import { sampleHeights, type HeightGrid, type HeightSource } from './heights';
 import { indexLines } from './indexLines';
 import { paintRelief } from './relief';
 import { CONTOUR_LABEL_STYLE, featureStylesheet, groundStylesheet } from './stylesheet';
 import { writeSymbolFiles } from './symbolFiles';
 
-/** WebP's slower methods take three times as long to save a seventh of the bytes. */
-const TILE_FORMAT = 'webp:quality=80:method=0';
+// JPEG takes a seventh of the time of WebP's fastest method, for the same size and look.
+const OPAQUE_FORMAT = 'jpeg60';
+const EDGE_FORMAT = 'webp:quality=65:method=0';
 
 const mapnik = loadMapnik();
-mapnik.register_datasource(join(mapnik.settings.paths.input_plugins, 'geojson.input'));
 mapnik.register_default_fonts();
 
 function heightSourceOf(regions: Region[]): HeightSource {
@@ -66,20 +64,21 @@ export class BlockPainter {
     const pixels = this.image.buffer();
     const grid = sampleHeights(this.heightSource, block);
     await this.draw(ground, block);
-    paintRelief(
-      new Uint8ClampedArray(pixels.buffer, pixels.byteOffset, pixels.length),
-      grid,
-      block.z,
-    );
-    this.clearOutsideRegions(pixels, block);
+    paintRelief(pixels, grid, block.z);
     await this.drawWithContourLabels(features, block, grid);
+    clearOutside(
+      pixels,
+      block,
+      this.regions.map(({ bounds }) => bounds),
+    );
     return pixels;
   }
 
-  /** The block's tiles row by row, as WebP. */
+  /** The block's tiles row by row: JPEG, or WebP where a region's edge leaves part transparent. */
   async paintTiles(block: Block): Promise<Buffer[]> {
     const pixels = await this.paint(block);
     const tilePixels = this.tile.buffer();
+    const tileWords = new Uint32Array(tilePixels.buffer, tilePixels.byteOffset, TILE_IMAGE_PX ** 2);
     const rowBytes = TILE_IMAGE_PX * 4;
     return Array.from({ length: BLOCK_TILES ** 2 }, (_, index) => {
       const top = Math.floor(index / BLOCK_TILES) * TILE_IMAGE_PX;
@@ -87,7 +86,7 @@ export class BlockPainter {
         const start = ((top + row) * BLOCK_TILES + (index % BLOCK_TILES)) * rowBytes;
         pixels.copy(tilePixels, row * rowBytes, start, start + rowBytes);
       }
-      return this.tile.encodeSync(TILE_FORMAT);
+      return this.tile.encodeSync(tileWords.includes(0) ? EDGE_FORMAT : OPAQUE_FORMAT);
     });
   }
 
@@ -119,31 +118,5 @@ export class BlockPainter {
     layer.styles = [CONTOUR_LABEL_STYLE];
     map.add_layer(layer);
     await this.draw(map, block).finally(() => map.remove_layer(map.layers().length - 1));
-  }
-
-  /** Terrain files reach beyond a region, and ground with no paths on it would pass for a map. */
-  private clearOutsideRegions(pixels: Buffer, { z, x, y }: Block) {
-    const middles = (tile: number) =>
-      Array.from(
-        { length: BLOCK_IMAGE_PX },
-        (_, pixel) => (tile + (pixel + 0.5) / TILE_IMAGE_PX) / 2 ** z,
-      );
-    const lons = middles(x).map(lonAtMercatorX);
-    const words = new Uint32Array(pixels.buffer, pixels.byteOffset, pixels.length / 4);
-    let crossed: string | undefined;
-    let outside: number[] = [];
-    middles(y)
-      .map(latAtMercatorY)
-      .forEach((lat, row) => {
-        const regions = this.regions.filter(({ bounds }) => lat >= bounds.s && lat <= bounds.n);
-        const names = regions.map(({ folder }) => folder).join();
-        if (names !== crossed) {
-          crossed = names;
-          outside = lons.flatMap((lon, column) =>
-            regions.some(({ bounds }) => contains(bounds, { lat, lon })) ? [] : column,
-          );
-        }
-        for (const column of outside) words[row * BLOCK_IMAGE_PX + column] = 0;
-      });
   }
 }

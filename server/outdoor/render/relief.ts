@@ -14,10 +14,8 @@ export function contourIntervalM(zoom: number): number | null {
 /** Terrain is in whole metres, and a plateau at exactly a contour's height would be all line. */
 export const CONTOUR_LIFT_M = 0.05;
 
-/** What full shadow takes from red, green and blue: it is cool, as it is outdoors. */
-const SHADOW_RED = 0.46;
-const SHADOW_GREEN = 0.43;
-const SHADOW_BLUE = 0.34;
+const DEEPEST_SHADOW = 0.43;
+const FLAT_SHADOW = 0.05;
 const {
   r: CONTOUR_RED,
   g: CONTOUR_GREEN,
@@ -25,17 +23,18 @@ const {
 } = tinycolor(OUTDOOR_COLORS.contour).toRgb();
 
 const HALF_WIDTH_PX = 0.27 * PIXEL_RATIO;
-const INDEX_HALF_WIDTH_PX = 0.48 * PIXEL_RATIO;
+const INDEX_HALF_WIDTH_PX = 0.52 * PIXEL_RATIO;
+const INDEX_BOLDNESS = 1.45;
 /** On cliffs, ordinary contours fade before they would merge, and leave the index lines. */
 const CROWDED_PX = 1.2 * PIXEL_RATIO;
 const ROOMY_PX = 4 * PIXEL_RATIO;
 
-/** 0 on the flat and where the height is unknown, 1 in full shadow, and just below 0 in full light. */
-function shadows({ heights, size, stepsM }: HeightGrid, zoom: number): Float32Array {
+/** The share of light lost at each node, times 2²⁴. Ground of unknown height is lit as if flat. */
+function shadows({ heights, size, stepsM }: HeightGrid, zoom: number): Int32Array {
   // Slopes measured over long steps come out too gentle.
-  const exaggeration = 1.25 ** Math.max(0, 11 - zoom);
+  const exaggeration = 1.3 ** Math.max(0, 12 - zoom);
   const strength = zoom < 15 ? 1 : 0.8;
-  const result = new Float32Array(heights.length);
+  const result = new Int32Array(heights.length);
   for (let row = 1; row < size - 1; row++) {
     const scale = exaggeration / (2 * stepsM[row]!);
     for (let node = row * size + 1; node < (row + 1) * size - 1; node++) {
@@ -44,58 +43,101 @@ function shadows({ heights, size, stepsM }: HeightGrid, zoom: number): Float32Ar
       const upright = 1 / Math.sqrt(1 + eastward * eastward + southward * southward);
       const towardsLight = (0.75 * eastward + 0.66 * southward) * upright;
       const turnedAway = towardsLight < 0 ? -towardsLight * 0.7 : -towardsLight * 0.3;
-      result[node] = Math.max(-0.04, strength * (turnedAway + 0.55 * (1 - upright))) || 0;
+      const shadow = FLAT_SHADOW + (strength * (turnedAway + 0.5 * (1 - upright)) || 0);
+      result[node] = Math.max(0.005, shadow) * DEEPEST_SHADOW * 2 ** 24;
     }
   }
   return result;
 }
 
-/**
- * Shades a block's RGBA pixels and draws its contours. A pixel's distance from a contour is its
- * height above it over the slope, which gives smooth lines at a fraction of the cost of tracing them.
- */
-export function paintRelief(pixels: Uint8ClampedArray, grid: HeightGrid, zoom: number) {
-  const { heights, size } = grid;
-  const shade = shadows(grid, zoom);
-  const cellPx = grid.stepPx * PIXEL_RATIO;
-  const perMetre = 1 / (contourIntervalM(zoom) ?? Infinity);
-  const contourOpacity = zoom < 13 ? 0.45 : 0.62;
+/** Shades the pixels between two nodes of a row. Sixteen bits of fraction keep it in integers. */
+function shadeRun(pixels: Int32Array, start: number, end: number, from: number, change: number) {
+  for (let at = start, shadow = from + (change >> 1); at < end; at++, shadow += change) {
+    const pixel = pixels[at]!;
+    // Shadow is cool, as it is outdoors: it takes less from blue than from red and green.
+    const warm = 256 - (shadow >> 16);
+    const cool = warm + (shadow >> 18);
+    pixels[at] =
+      (0xff << 24) |
+      (Math.imul(pixel & 0xff, warm) >> 8) |
+      ((Math.imul(pixel & 0xff00, warm + (shadow >> 20)) >> 8) & 0xff00) |
+      ((Math.imul(pixel & 0xff0000, cool) >> 8) & 0xff0000);
+  }
+}
 
+function shade(pixels: Int32Array, grid: HeightGrid, zoom: number) {
+  const { size } = grid;
+  const shadow = shadows(grid, zoom);
+  const cellPx = (grid.stepPx * PIXEL_RATIO) | 0;
   for (let y = 0; y < BLOCK_IMAGE_PX; y++) {
     const down = ((y % cellPx) + 0.5) / cellPx;
     let node = (Math.floor(y / cellPx) + MARGIN_NODES) * size + MARGIN_NODES;
-    for (let at = y * BLOCK_IMAGE_PX * 4; at < (y + 1) * BLOCK_IMAGE_PX * 4; node++) {
-      const westShade = shade[node]! + (shade[node + size]! - shade[node]!) * down;
-      const eastShade = shade[node + 1]! + (shade[node + size + 1]! - shade[node + 1]!) * down;
-      // Heights are counted in contour intervals from here on.
-      const westRise = (heights[node + size]! - heights[node]!) * perMetre;
-      const eastRise = (heights[node + size + 1]! - heights[node + 1]!) * perMetre;
-      const westLevel = (heights[node]! - CONTOUR_LIFT_M) * perMetre + westRise * down;
-      const eastLevel = (heights[node + 1]! - CONTOUR_LIFT_M) * perMetre + eastRise * down;
-      const spacingPx =
-        cellPx / Math.sqrt((eastLevel - westLevel) ** 2 + ((westRise + eastRise) / 2) ** 2);
-      const room = Math.max(0, Math.min(1, (spacingPx - CROWDED_PX) / (ROOMY_PX - CROWDED_PX)));
+    let west = (shadow[node]! + (shadow[node + size]! - shadow[node]!) * down) | 0;
+    for (let at = y * BLOCK_IMAGE_PX, end = at + BLOCK_IMAGE_PX; at < end; at += cellPx) {
+      node++;
+      const east = (shadow[node]! + (shadow[node + size]! - shadow[node]!) * down) | 0;
+      shadeRun(pixels, at, at + cellPx, west, ((east - west) / cellPx) | 0);
+      west = east;
+    }
+  }
+}
 
-      for (let across = 0.5 / cellPx; across < 1; across += 1 / cellPx, at += 4) {
-        const shadow = westShade + (eastShade - westShade) * across;
-        let red = pixels[at]!;
-        let green = pixels[at + 1]!;
-        let blue = pixels[at + 2]!;
-        const level = westLevel + (eastLevel - westLevel) * across;
-        const nearest = Math.floor(level + 0.5);
-        const distancePx = Math.abs(level - nearest) * spacingPx;
-        if (distancePx < INDEX_HALF_WIDTH_PX + 0.5 && nearest !== 0) {
-          const isIndex = (nearest | 0) % INDEX_EVERY === 0;
-          const cover = (isIndex ? INDEX_HALF_WIDTH_PX : HALF_WIDTH_PX) + 0.5 - distancePx;
-          const ink = Math.max(0, Math.min(1, cover)) * contourOpacity * (isIndex ? 1.15 : room);
-          red += (CONTOUR_RED - red) * ink;
-          green += (CONTOUR_GREEN - green) * ink;
-          blue += (CONTOUR_BLUE - blue) * ink;
+/**
+ * A pixel's distance from a contour is its height above it over the slope. That gives smooth lines
+ * at a fraction of the cost of tracing them.
+ */
+function drawContours(
+  bytes: Uint8Array,
+  { heights, size, stepPx }: HeightGrid,
+  intervalM: number,
+  opacity: number,
+) {
+  // Heights are counted in contour intervals here.
+  const levels = heights.map((heightM) => (heightM - CONTOUR_LIFT_M) / intervalM);
+  const cellPx = stepPx * PIXEL_RATIO;
+  for (let y = 0; y < BLOCK_IMAGE_PX; y++) {
+    const down = ((y % cellPx) + 0.5) / cellPx;
+    let node = (Math.floor(y / cellPx) + MARGIN_NODES) * size + MARGIN_NODES;
+    for (let left = 0; left < BLOCK_IMAGE_PX; left += cellPx, node++) {
+      const westRise = levels[node + size]! - levels[node]!;
+      const eastRise = levels[node + size + 1]! - levels[node + 1]!;
+      const west = levels[node]! + westRise * down;
+      const change = levels[node + 1]! + eastRise * down - west;
+      const rise = (westRise + eastRise) / 2;
+      const slope = Math.sqrt(change * change + rise * rise) / cellPx;
+      const reach = slope * (INDEX_HALF_WIDTH_PX + 0.5);
+      const highest = west + (change > 0 ? change : 0) + reach;
+      for (
+        let level = Math.ceil(west + (change < 0 ? change : 0) - reach);
+        level < highest;
+        level++
+      ) {
+        if (level === 0) continue;
+        const isIndex = (level | 0) % INDEX_EVERY === 0;
+        const edgePx = (isIndex ? INDEX_HALF_WIDTH_PX : HALF_WIDTH_PX) + 0.5;
+        const spacingPx = 1 / slope;
+        const room = spacingPx > ROOMY_PX ? 1 : (spacingPx - CROWDED_PX) / (ROOMY_PX - CROWDED_PX);
+        const strength = 256 * opacity * (isIndex ? INDEX_BOLDNESS : room);
+        if (strength <= 0) continue;
+        const stridePx = (change / cellPx) * spacingPx;
+        let offsetPx = (west - level) * spacingPx + stridePx / 2;
+        const start = (y * BLOCK_IMAGE_PX + left) * 4;
+        for (let at = start; at < start + cellPx * 4; at += 4, offsetPx += stridePx) {
+          const cover = edgePx - Math.abs(offsetPx);
+          if (cover <= 0) continue;
+          const ink = (cover < 1 ? cover * strength : strength) | 0;
+          bytes[at]! += ((CONTOUR_RED - bytes[at]!) * ink) >> 8;
+          bytes[at + 1]! += ((CONTOUR_GREEN - bytes[at + 1]!) * ink) >> 8;
+          bytes[at + 2]! += ((CONTOUR_BLUE - bytes[at + 2]!) * ink) >> 8;
         }
-        pixels[at] = red * (1 - shadow * SHADOW_RED);
-        pixels[at + 1] = green * (1 - shadow * SHADOW_GREEN);
-        pixels[at + 2] = blue * (1 - shadow * SHADOW_BLUE);
       }
     }
   }
+}
+
+/** Draws contours on a block's opaque RGBA pixels, and shades them. */
+export function paintRelief(pixels: Uint8Array, grid: HeightGrid, zoom: number) {
+  const intervalM = contourIntervalM(zoom);
+  if (intervalM) drawContours(pixels, grid, intervalM, zoom < 13 ? 0.42 : 0.55);
+  shade(new Int32Array(pixels.buffer, pixels.byteOffset, pixels.length / 4), grid, zoom);
 }

@@ -12,14 +12,21 @@ import {
   type LineStyle,
   type Stroke,
 } from '@/config/outdoorStyle';
-import { FONTS, LABEL_REACH_PX, LABEL_STYLES } from '@/server/outdoor/labelStyles';
+import {
+  FONTS,
+  LABEL_REACH_PX,
+  LABEL_STYLES,
+  textSize,
+  type LabelKind,
+} from '@/server/outdoor/labelStyles';
 import { labelFile, PROJECTION, themeFile } from '@/server/outdoor/mapFiles';
 import { symbolFile } from './symbolFiles';
 
 export const CONTOUR_LABEL_STYLE = 'contourLabels';
 
 const LINE_SCALE: Record<number, number> = {
-  11: 0.52,
+  10: 0.42,
+  11: 0.5,
   12: 0.6,
   13: 0.75,
   14: 0.88,
@@ -27,8 +34,8 @@ const LINE_SCALE: Record<number, number> = {
   16: 1.2,
   17: 1.5,
 };
-const FARTHEST_LINE_SCALE = 0.42;
-const STIPPLE_FROM_ZOOM = 14;
+const FARTHEST_LINE_SCALE = 0.33;
+const PATTERNS_FROM_ZOOM = 14;
 
 export interface Sources {
   zoom: number;
@@ -83,7 +90,7 @@ function nameAlongLine(attributes: Attributes): string {
   return text('[name]', {
     placement: 'line',
     'avoid-edges': true,
-    'max-char-angle-delta': 24,
+    'max-char-angle-delta': 18,
     'face-name': FONTS.italic,
     size: 9.5,
     ...attributes,
@@ -91,14 +98,14 @@ function nameAlongLine(attributes: Attributes): string {
 }
 
 function areaStyles(styles: Record<string, AreaStyle>, { zoom, symbolFolder }: Sources): string[] {
-  return shownAt(styles, zoom).map(([kind, { color, outline, isStippled }]) => {
+  return shownAt(styles, zoom).map(([kind, { color, outline, pattern }]) => {
     const fill = tag('PolygonSymbolizer', { fill: color, gamma: 0.7, clip: true });
-    const stipple = tag('PolygonPatternSymbolizer', {
-      file: symbolFile(symbolFolder, 'stipple'),
-      clip: true,
-    });
+    const texture =
+      pattern && zoom >= PATTERNS_FROM_ZOOM
+        ? tag('PolygonPatternSymbolizer', { file: symbolFile(symbolFolder, pattern), clip: true })
+        : '';
     const edge = outline ? line({ color: outline, width: 0.8 }, zoom) : '';
-    return rule(kind, fill + (isStippled && zoom >= STIPPLE_FROM_ZOOM ? stipple : '') + edge);
+    return rule(kind, fill + texture + edge);
   });
 }
 
@@ -123,7 +130,7 @@ function lineNameStyles(styles: Record<string, LineStyle>, zoom: number): string
     if (!name || zoom < name.fromZoom) return [];
     const beside = {
       dy: 5,
-      simplify: 5,
+      simplify: 8,
       smooth: 0.6,
       spacing: 420,
       'repeat-distance': 260,
@@ -135,15 +142,16 @@ function lineNameStyles(styles: Record<string, LineStyle>, zoom: number): string
 }
 
 /** The import has placed these, so that they are drawn whatever else is there. */
-function pointLabelStyle({ symbolFolder }: Sources): string {
-  const rules = Object.entries(LABEL_STYLES).map(([kind, { font, size, color }]) => {
+function pointLabelStyle({ zoom, symbolFolder }: Sources): string {
+  const rules = Object.entries(LABEL_STYLES).map(([kind, { font, color }]) => {
     const marker = tag('MarkersSymbolizer', {
       file: symbolFile(symbolFolder, kind),
+      transform: 'rotate([turn])',
       'allow-overlap': true,
     });
     const name = text('[text]', {
       'face-name': FONTS[font],
-      size,
+      size: textSize(kind as LabelKind, zoom),
       fill: color,
       dx: '[dx]',
       dy: '[dy]',
@@ -206,8 +214,10 @@ export function featureStylesheet(sources: Sources): string {
   const contourLabel = nameAlongLine({
     fill: contourInk,
     size: 9,
-    margin: 12,
-    'repeat-distance': 190,
+    'max-char-angle-delta': 25,
+    smooth: 0.8,
+    margin: 20,
+    'repeat-distance': 300,
     'halo-opacity': 0.7,
   });
   return stylesheet(

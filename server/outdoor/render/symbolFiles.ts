@@ -1,25 +1,12 @@
 import { writeFileSync } from 'node:fs';
 import { join } from 'node:path';
-import { OUTDOOR_COLORS, SYMBOL_SIZE, SYMBOL_STYLES } from '@/config/outdoorStyle';
-
-/** Divides a tile's side, so that the pattern runs on from block to block. */
-const STIPPLE_SIZE = 32;
-const STIPPLE_DOTS = [
-  [3, 4],
-  [12, 2],
-  [21, 6],
-  [29, 3],
-  [7, 12],
-  [16, 11],
-  [26, 14],
-  [2, 20],
-  [11, 21],
-  [20, 19],
-  [29, 24],
-  [6, 28],
-  [15, 29],
-  [23, 27],
-];
+import {
+  OUTDOOR_COLORS,
+  PATTERN_SIZE,
+  PATTERNS,
+  SYMBOL_SIZE,
+  SYMBOL_STYLES,
+} from '@/config/outdoorStyle';
 
 export const symbolFile = (folder: string, name: string) => join(folder, `${name}.svg`);
 
@@ -37,12 +24,9 @@ export function writeSymbolFiles(folder: string) {
       ...shapes.map(({ d, fill }) => `<path d="${d}" fill="${fill}" fill-rule="evenodd"/>`),
     ]);
   }
-  write(
-    'stipple',
-    STIPPLE_SIZE,
-    STIPPLE_DOTS.map(
-      ([x, y], index) =>
-        `<circle cx="${x}" cy="${y}" r="${index % 3 ? 0.55 : 0.8}" fill="${OUTDOOR_COLORS.stipple}"/>`,
-    ),
-  );
+  for (const [name, { d, color, width }] of Object.entries(PATTERNS)) {
+    write(name, PATTERN_SIZE, [
+      `<path d="${d}" fill="none" stroke="${color}" stroke-width="${width}" stroke-linecap="round"/>`,
+    ]);
+  }
 }

@@ -32,7 +32,7 @@ export async function layerRoutes(app: Api, context: ServerContext): Promise<voi
     '/layers',
     { schema: { summary: 'The map layers of this server', response: { 200: catalogueSchema } } },
     async () => ({
-      layers: withOutdoorCoverage(layers, await outdoorCoverage(settings.dataDir)),
+      layers: withOutdoorCoverage(layers, outdoorCoverage(settings.dataDir)),
       frenchAddon,
     }),
   );

@@ -4,6 +4,7 @@ import { stepsAlong } from '@/core/tiles/corridor';
 import { tileAt, tileKey } from '@/core/tiles/grid';
 import { useRegionStore } from '@/stores/regionStore';
 import type { Line } from '@/types/geo';
+import type { LayerTile } from '@/types/layers';
 import { layerOf } from './CatalogueService';
 import { tileStore } from './tileEngine';
 
@@ -19,7 +20,10 @@ export async function unmappedLengthM(line: Line): Promise<number> {
   for (const { layerId, maxZoom, bbox } of useRegionStore.getState().regions ?? []) {
     const isDetailed = maxZoom >= Math.min(WALKING_MIN_ZOOM, layerOf(layerId)?.maxZoom ?? 0);
     if (!isDetailed || !intersects(bbox, bounds)) continue;
-    const tiles = unmapped.map(({ point }) => ({ ...tileAt(point, maxZoom), layerId }));
+    const tiles: LayerTile[] = unmapped.map(({ point }) => ({
+      ...tileAt(point, maxZoom),
+      layerId,
+    }));
     const keys = tiles.map(tileKey);
     const rows = await tileStore.lookUp(
       tiles.filter((_, index) => keys[index] !== keys[index - 1]),

@@ -61,6 +61,7 @@ const config: ExpoConfig = {
   web: { output: 'single', favicon: './assets/favicon.png' },
   plugins: [
     './plugins/withoutPushEntitlement',
+    './plugins/withTilesOutOfBackup',
     ['expo-dev-client', { addGeneratedScheme: false }],
     [
       'expo-splash-screen',

@@ -12,7 +12,10 @@ function subscribe(onChange: () => void) {
   };
 }
 
-const isStale = () => gpsNowMs() - (usePositionStore.getState().fix?.t ?? 0) > STALE_POSITION_MS;
+function isStale(): boolean {
+  const { fix } = usePositionStore.getState();
+  return !fix || gpsNowMs() - fix.t > STALE_POSITION_MS;
+}
 
 export function useIsPositionStale(): boolean {
   return useSyncExternalStore(subscribe, isStale);

@@ -7,6 +7,7 @@ import { type LinkingOptions, NavigationContainer } from '@react-navigation/nati
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 import { Platform } from 'react-native';
+import { FollowingStrip } from '@/components/follow/FollowingStrip';
 import { RecordingStrip } from '@/components/record/RecordingStrip';
 import { ErrorBoundary } from '@/components/ui/ErrorBoundary';
 import { Icon, type IconName } from '@/components/ui/Icon';
@@ -68,6 +69,7 @@ const guarded = ({ children }: { children: ReactElement }) => (
 const tabBar = (props: BottomTabBarProps) => (
   <>
     {props.state.routes[props.state.index]?.name !== 'Record' && <RecordingStrip />}
+    <FollowingStrip />
     <BottomTabBar {...props} />
   </>
 );

@@ -7,6 +7,7 @@ import { PlaceDrawer } from '@/components/places/PlaceDrawer';
 import { useRecord } from '@/hooks/useLibrary';
 import { useLiveTrackLines } from '@/hooks/useLiveTrack';
 import { markerPin, useMarkerPins } from '@/hooks/useMarkerPins';
+import { useRegionOutlines } from '@/hooks/useRegionOutlines';
 import { useSavedShapes } from '@/hooks/useSavedShapes';
 import { MARKER_DEFAULTS } from '@/services/places/MarkerService';
 import { select } from '@/services/places/PlaceService';
@@ -57,7 +58,11 @@ export function MapScreen() {
   const selectedPin = marker ? markerPin(marker, true) : place && !ownFix && previewPin(place);
   const saved = useSavedShapes(viewport);
   const liveLines = useLiveTrackLines();
-  const lines = useMemo(() => [...saved.lines, ...liveLines], [saved.lines, liveLines]);
+  const outlines = useRegionOutlines();
+  const lines = useMemo(
+    () => [...outlines, ...saved.lines, ...liveLines],
+    [outlines, saved.lines, liveLines],
+  );
 
   const hasPlace = Boolean(place);
   const showSelection = useEffectEvent(() => {

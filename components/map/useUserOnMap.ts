@@ -1,4 +1,5 @@
 import { useMemo } from 'react';
+import { isUsable } from '@/core/follow/rules';
 import { useIsPositionStale } from '@/hooks/useIsPositionStale';
 import { useLivePosition } from '@/hooks/usePosition';
 import { showOwnPosition } from '@/services/places/PlaceService';
@@ -19,7 +20,7 @@ export function useUserOnMap(isArrow: boolean, isPressable: boolean) {
       id: 'user',
       position: fix,
       label: isStale ? 'Your last known position' : 'Your position',
-      look: { kind: 'user', shape, isStale },
+      look: { kind: 'user', shape, isStale: isStale || !isUsable(fix) },
       rotationDeg: headingDeg ?? 0,
       onPress: isPressable ? showOwnPosition : undefined,
     };

@@ -1,5 +1,6 @@
 // Everything that is faked. The rest of the app, and the libraries' JavaScript, run as shipped.
 import 'react-native-gesture-handler/jestSetup';
+import '../fakes/withoutBuffer';
 
 const FAKES = {
   '@react-native-async-storage/async-storage': 'asyncStorage',

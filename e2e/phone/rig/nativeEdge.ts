@@ -32,3 +32,7 @@ jest.doMock(
   'react-native-safe-area-context',
   () => require('react-native-safe-area-context/jest/mock').default,
 );
+// In development builds this looks for the bundler.
+jest.doMock('../../../node_modules/expo-sqlite/build/SQLiteDevToolsClient', () => ({
+  registerDatabaseForDevToolsAsync() {},
+}));

@@ -84,7 +84,11 @@ function Tabs() {
         title: route.name,
         tabBarAccessibilityLabel: route.name,
         tabBarInactiveTintColor: colors.textMuted,
-        tabBarLabelStyle: { fontSize: text.caption.fontSize, fontWeight: '600' },
+        tabBarLabelStyle: {
+          fontFamily: 'System',
+          fontSize: text.caption.fontSize,
+          fontWeight: '600',
+        },
         tabBarStyle: Platform.select({ web: { height: 56 } }),
         tabBarIcon: ({ color }) => <Icon name={TAB_ICONS[route.name]} color={String(color)} />,
       })}

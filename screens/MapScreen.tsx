@@ -11,6 +11,7 @@ import { useRegionOutlines } from '@/hooks/useRegionOutlines';
 import { useSavedShapes } from '@/hooks/useSavedShapes';
 import { MARKER_DEFAULTS } from '@/services/places/MarkerService';
 import { select } from '@/services/places/PlaceService';
+import { startingCamera } from '@/services/places/StartingCamera';
 import { useCameraStore } from '@/stores/cameraStore';
 import { usePlaceStore } from '@/stores/placeStore';
 import { usePositionStore } from '@/stores/positionStore';
@@ -72,6 +73,12 @@ export function MapScreen() {
     map.current?.show({ center: place, zoom });
   });
   useEffect(() => showSelection(), [selection, hasPlace, marker]);
+
+  // On a first launch, the first fix may come after the map has opened somewhere else.
+  const hasFix = usePositionStore(({ fix }) => fix !== null);
+  useEffect(() => {
+    if (hasFix && !useCameraStore.getState().lastCamera) map.current?.show(startingCamera());
+  }, [hasFix]);
 
   function keepViewport(next: MapViewport) {
     const { center, zoom, headingDeg } = next;

@@ -39,6 +39,8 @@ export function Drawer(props: DrawerProps) {
   const insets = useSafeAreaInsets();
   const screenBottomInset = useBottomInset();
   const [isExpanded, setIsExpanded] = useState(props.startsExpanded ?? false);
+  const [roomPx, setRoomPx] = useState(0);
+  const [contentPx, setContentPx] = useState(0);
   const reportHeight = useContext(DrawerSpace);
   const id = useId();
   useEffect(() => () => reportHeight(id, null), [id, reportHeight]);
@@ -60,6 +62,8 @@ export function Drawer(props: DrawerProps) {
     .onFinalize(() => slidePx.set(withTiming(0)));
 
   const isTall = isExpanded || isModal || isKeyboardOpen;
+  const overflows = roomPx > 0 && contentPx > roomPx + 1;
+  const canExpand = !isWide && (Boolean(more) || (!isModal && (overflows || isExpanded)));
   const bottomInset = isKeyboardOpen ? 0 : isModal ? insets.bottom : screenBottomInset;
   const shape = isWide
     ? [isModal ? styles.dialog : styles.panel, { paddingTop: space.s + (isModal ? 0 : insets.top) }]
@@ -85,7 +89,7 @@ export function Drawer(props: DrawerProps) {
                   <View style={styles.handle} />
                 </View>
               )}
-              {(title !== undefined || onClose || (more && !isWide)) && (
+              {(title !== undefined || onClose || canExpand) && (
                 <View style={styles.header}>
                   <View style={styles.titles}>
                     {title !== undefined && (
@@ -96,7 +100,7 @@ export function Drawer(props: DrawerProps) {
                     {subtitle ? <Text style={text.note}>{subtitle}</Text> : null}
                   </View>
                   {headerRight}
-                  {more && !isWide ? (
+                  {canExpand ? (
                     <IconButton
                       icon={isExpanded ? 'expand-more' : 'expand-less'}
                       label={isExpanded ? 'Show less' : 'Show more'}
@@ -118,7 +122,9 @@ export function Drawer(props: DrawerProps) {
           </GestureDetector>
           <ScrollView
             tabIndex={0}
-            style={styles.scroller}
+            style={[styles.scroller, overflows && styles.cutOff]}
+            onLayout={({ nativeEvent }) => setRoomPx(nativeEvent.layout.height)}
+            onContentSizeChange={(_, heightPx) => setContentPx(heightPx)}
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={styles.content}
           >
@@ -156,7 +162,8 @@ const styles = StyleSheet.create({
     paddingRight: space.xs,
   },
   titles: { flex: 1 },
-  scroller: { flexGrow: 0, flexShrink: 1 },
+  scroller: { flexGrow: 0, flexShrink: 1, borderBottomWidth: 1, borderColor: 'transparent' },
+  cutOff: { borderColor: colors.line },
   content: {
     paddingHorizontal: space.l,
     paddingTop: space.s,

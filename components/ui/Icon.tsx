@@ -16,10 +16,10 @@ export const MARKER_GLYPHS: Record<MarkerIcon, IconName> = {
   summit: 'terrain',
   spring: 'water-drop',
   viewpoint: 'visibility',
-  campsite: 'night-shelter',
+  campsite: 'festival',
   incident: 'warning',
   parking: 'local-parking',
-  shelter: 'cabin',
+  shelter: 'night-shelter',
   generic: 'place',
 };
 

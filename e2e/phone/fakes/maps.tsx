@@ -1,7 +1,7 @@
 // react-native-maps with the Google provider, as its JavaScript and native source behave.
 import { useEffect, useEffectEvent, useImperativeHandle, useRef, useState } from 'react';
 import { Platform, View } from 'react-native';
-import { deviceState } from '../rig/device';
+import { deviceState, pause } from '../rig/device';
 
 export { UrlTile } from './urlTile';
 export const PROVIDER_GOOGLE = 'google';
@@ -22,12 +22,17 @@ export default function MapView({ ref, children, ...props }: any) {
     if (isReady) onReady();
   }, [isReady]);
 
+  const latest = useRef(props);
+  useEffect(() => {
+    latest.current = props;
+  });
+
   async function move(next: object, isGesture = false) {
     if (!isReady) return;
     camera.current = { ...camera.current, ...next };
-    await Promise.resolve();
-    props.onRegionChangeStart?.({}, { isGesture });
-    props.onRegionChangeComplete?.({}, { isGesture });
+    await pause(0);
+    latest.current.onRegionChangeStart?.({}, { isGesture });
+    latest.current.onRegionChangeComplete?.({}, { isGesture });
   }
   useImperativeHandle(ref, () => ({
     setCamera: (next: object) => move(next),

@@ -51,6 +51,10 @@ export function driveApp(library: typeof TestingLibrary, process: { isAlive: boo
     fireEvent,
     waitFor,
     byLabel,
+    async labelOf(match: Match): Promise<string> {
+      const { props } = await byLabel(match);
+      return props['aria-label'] ?? props.accessibilityLabel;
+    },
     byTestId,
     visibleText,
     /** Finds a text or an accessibility label. */

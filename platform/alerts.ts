@@ -3,7 +3,7 @@ import * as Notifications from 'expo-notifications';
 import { Platform, Vibration } from 'react-native';
 import type { Alert, Buzz } from '@/types/alerts';
 
-const CHANNEL_ID = 'guidance';
+const CHANNEL_ID = 'alerts';
 // Android reads these as wait, buzz, wait…; iOS as the waits between buzzes of a fixed length.
 const PATTERNS_MS: Record<Buzz, number[]> = {
   warning: Platform.OS === 'ios' ? [0, 700, 700] : [0, 500, 200, 500, 200, 500],
@@ -24,17 +24,20 @@ export async function buzz(kind: Buzz): Promise<void> {
   }
 }
 
+/** Android 13 prompts only once a channel exists, and a notification without one is a quiet one. */
+async function ensureChannel(): Promise<void> {
+  if (Platform.OS !== 'android') return;
+  await Notifications.setNotificationChannelAsync(CHANNEL_ID, {
+    name: 'Alerts',
+    importance: Notifications.AndroidImportance.HIGH,
+    enableVibrate: true,
+    vibrationPattern: PATTERNS_MS.warning,
+  });
+}
+
 /** Prompts where the system still allows it. Call it with the app in front. */
 export async function requestNotifications(): Promise<boolean> {
-  // Android 13 shows its prompt only once a channel exists.
-  if (Platform.OS === 'android') {
-    await Notifications.setNotificationChannelAsync(CHANNEL_ID, {
-      name: 'Following alerts',
-      importance: Notifications.AndroidImportance.HIGH,
-      enableVibrate: true,
-      vibrationPattern: PATTERNS_MS.warning,
-    });
-  }
+  await ensureChannel();
   return (await Notifications.requestPermissionsAsync()).granted;
 }
 
@@ -43,6 +46,7 @@ export async function requestNotifications(): Promise<boolean> {
  * handler set, it shows nothing while the app is in front.
  */
 export async function showNotification({ id, title, body }: Alert, delayS = 0): Promise<void> {
+  await ensureChannel();
   await Notifications.scheduleNotificationAsync({
     identifier: id,
     content: { title, body, sound: true, priority: Notifications.AndroidNotificationPriority.HIGH },

@@ -3,7 +3,8 @@ import { useState } from 'react';
 import { GuidanceView } from '@/components/follow/GuidanceView';
 import { StartView } from '@/components/follow/StartView';
 import { Page } from '@/components/ui/Page';
-import { Skeleton, StateView } from '@/components/ui/StateView';
+import { RecordPending } from '@/components/ui/RecordPending';
+import { StateView } from '@/components/ui/StateView';
 import { useRecord } from '@/hooks/useLibrary';
 import { closeScreen } from '@/services/navigation';
 import { useFollowStore } from '@/stores/followStore';
@@ -11,28 +12,15 @@ import type { StackParams } from '@/types/navigation';
 import type { LineKind } from '@/types/records';
 
 function BeforeStart({ kind, id }: StackParams['Follow']) {
-  const { data: record, isLoading, error, reload } = useRecord<LineKind>(kind, id);
-  if (record && record.distanceM > 0) return <StartView kind={kind} record={record} />;
+  const { data: record, ...query } = useRecord<LineKind>(kind, id);
+  if (!record) return <RecordPending title="Follow" noun={kind} query={query} />;
+  if (record.distanceM > 0) return <StartView kind={kind} record={record} />;
   return (
     <Page title="Follow" onBack={closeScreen}>
-      {isLoading ? (
-        <Skeleton />
-      ) : error ? (
-        <StateView
-          icon="error-outline"
-          message={error}
-          action={{ label: 'Try again', onPress: reload }}
-        />
-      ) : (
-        <StateView
-          icon="wrong-location"
-          message={
-            record
-              ? `This ${kind} has no length, so there is nothing to follow.`
-              : `This ${kind} is no longer in your library.`
-          }
-        />
-      )}
+      <StateView
+        icon="wrong-location"
+        message={`This ${kind} has no length, so there is nothing to follow.`}
+      />
     </Page>
   );
 }

@@ -1,4 +1,3 @@
-import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { Strip } from '@/components/ui/Strip';
 import { lineOf } from '@/core/geo/line';
@@ -6,6 +5,7 @@ import { useUnits } from '@/hooks/useUnits';
 import { openScreen } from '@/services/navigation';
 import { unmappedLengthM } from '@/services/tiles/CoverageService';
 import { useConnectionStore } from '@/stores/connectionStore';
+import { useRegionStore } from '@/stores/regionStore';
 import type { LineKind, Route, Track } from '@/types/records';
 import { distanceText } from '@/utils/display';
 
@@ -17,15 +17,16 @@ interface OfflineMapStripProps {
 /** Says, while there may still be a connection to mend it, where the map would go blank. */
 export function OfflineMapStrip({ kind, record }: OfflineMapStripProps) {
   const units = useUnits();
-  const isFocused = useIsFocused();
+  const finishedRegions = useRegionStore(
+    ({ regions }) => regions?.filter(({ state }) => state === 'done').length,
+  );
   const isOnline = useConnectionStore((connection) => connection.isOnline);
   const [unmappedM, setUnmappedM] = useState<number | null>(null);
   useEffect(() => {
-    if (!isFocused) return;
     unmappedLengthM(lineOf(record)).then(setUnmappedM, (error) =>
       console.warn('The offline map was not checked.', error),
     );
-  }, [record, isFocused]);
+  }, [record, finishedRegions]);
 
   if (unmappedM === null) return null;
   if (unmappedM === 0)

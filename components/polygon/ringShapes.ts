@@ -4,7 +4,7 @@ import { haversineM, interpolate } from '@/core/geo/sphere';
 import { edgesOf } from '@/core/polygon/measure';
 import { colors, sizes } from '@/style/theme';
 import type { MapViewport } from '@/types/geo';
-import type { MapLine, MapPin, MapShapes } from '@/types/map';
+import type { MapPin, MapShapes } from '@/types/map';
 import type { VertexEditor } from './useVertices';
 
 /** Each handle is a native view, so a large ring shows only those in view. */
@@ -52,18 +52,20 @@ export function ringShapes(
 ): MapShapes {
   const { vertices } = editor;
   const edges = edgesOf(vertices);
-  const lines: MapLine[] = crossing
-    ? crossing.map((index) => ({
-        id: `crossing-${index}`,
-        points: edges[index]!,
-        color: colors.redInk,
-      }))
-    : vertices.length === 2
-      ? [{ id: 'first-edge', points: vertices, color, widthPx: 2 }]
-      : [];
-  return {
-    areas: [{ id: 'ring', vertices, color }],
-    lines,
-    pins: handlesOf(editor, color, viewport),
+  const pins = handlesOf(editor, color, viewport);
+  if (!crossing && vertices.length > 2) return { areas: [{ id: 'ring', vertices, color }], pins };
+
+  // There is no inside to fill yet.
+  const outline = {
+    id: 'outline',
+    points: [...vertices, ...vertices.slice(0, 1)],
+    color,
+    widthPx: 2,
   };
+  const faults = (crossing ?? []).map((index) => ({
+    id: `crossing-${index}`,
+    points: edges[index]!,
+    color: colors.redInk,
+  }));
+  return { lines: vertices.length > 1 ? [outline, ...faults] : [], pins };
 }

@@ -33,7 +33,7 @@ test('Acceptance check 7: Draw a polygon on a 100 m × 100 m square → area sho
 
   await app.tap('Library');
   await app.tap('Polygons');
-  await app.tap(/^Pasture.*1\.00 ha/);
+  await app.tap(/^Pasture.*10,000 m²/);
   await app.map.dragPin('Point 3', offset(100, 200));
   await app.see(/^Area: 15,000 m²/);
   await app.tap('Undo');
@@ -42,7 +42,7 @@ test('Acceptance check 7: Draw a polygon on a 100 m × 100 m square → area sho
   await app.tap('Remove point');
   await app.see(/^Area: 5,000 m²/);
   await app.tap('Save');
-  await app.see(/^Pasture.*0\.50 ha/);
+  await app.see(/^Pasture.*5,000 m²/);
   expect(await savedPolygons()).toHaveLength(1);
 });
 

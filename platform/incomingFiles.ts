@@ -10,7 +10,12 @@ function fileAt(uri: string, name: string, isOurCopy: boolean): IncomingFile {
     sizeBytes: () => new File(uri).size,
     read: () => new File(uri).bytes(),
     discard() {
-      if (isOurCopy && new File(uri).exists) new File(uri).delete();
+      try {
+        if (isOurCopy) new File(uri).delete();
+      } catch (error) {
+        // The import is over, and a leftover copy is nothing that the user can act on.
+        console.warn('Could not remove the copy of an imported file.', error);
+      }
     },
   };
 }

@@ -8,7 +8,6 @@ async function openShareSheet({ name, mimeType, text }: OutgoingFile, dialogTitl
   const folder = new Directory(Paths.cache, 'shared');
   folder.create({ idempotent: true, intermediates: true });
   const file = new File(folder, name);
-  file.create({ overwrite: true });
   file.write(text);
   await shareAsync(file.uri, { mimeType, dialogTitle });
 }

@@ -5,6 +5,7 @@ import { SyncStatusRow } from '@/components/sync/SyncStatusRow';
 import { Button } from '@/components/ui/Button';
 import { Page } from '@/components/ui/Page';
 import { Segments } from '@/components/ui/Segments';
+import { useIsKeyboardOpen } from '@/hooks/useIsKeyboardOpen';
 import { pickAndImport } from '@/services/gpx/GpxImportService';
 import { space } from '@/style/theme';
 import type { TabParams } from '@/types/navigation';
@@ -19,6 +20,7 @@ const SEGMENTS = [
 export function LibraryScreen({ route, navigation }: BottomTabScreenProps<TabParams, 'Library'>) {
   // On the desktop the kind comes from the URL, and may be anything.
   const kind = SEGMENTS.find(({ value }) => value === route.params?.kind)?.value ?? 'route';
+  const isKeyboardOpen = useIsKeyboardOpen();
   return (
     <Page
       title="Library"
@@ -34,7 +36,7 @@ export function LibraryScreen({ route, navigation }: BottomTabScreenProps<TabPar
           value={kind}
           onChange={(next) => navigation.setParams({ kind: next })}
         />
-        <SyncStatusRow />
+        {!isKeyboardOpen && <SyncStatusRow />}
       </View>
       <LibraryList key={kind} kind={kind} />
     </Page>

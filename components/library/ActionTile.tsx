@@ -8,6 +8,7 @@ interface ActionTileProps {
   onPress: () => void;
   color?: string;
   isBusy?: boolean;
+  isDisabled?: boolean;
 }
 
 /** An icon over its label, for a row of actions too long for full buttons. */
@@ -17,15 +18,16 @@ export function ActionTile({
   onPress,
   color = colors.blueInk,
   isBusy,
+  isDisabled,
 }: ActionTileProps) {
   return (
     <Pressable
       role="button"
       aria-label={label}
       aria-busy={isBusy}
-      disabled={isBusy}
+      disabled={isBusy || isDisabled}
       onPress={() => onPress()}
-      style={(state) => [styles.tile, state.pressed && pressed]}
+      style={(state) => [styles.tile, (state.pressed || isDisabled) && pressed]}
     >
       <View style={styles.icon}>
         {isBusy ? (

@@ -62,12 +62,10 @@ export function ImportHost() {
 const styles = StyleSheet.create({
   dropZone: {
     flex: 1,
-    margin: space.l,
     justifyContent: 'center',
     borderWidth: 3,
     borderStyle: 'dashed',
     borderColor: colors.blue,
-    borderRadius: radius.drawer,
     backgroundColor: colors.veil,
     pointerEvents: 'none',
   },

@@ -1,5 +1,6 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { areaFigures } from '@/components/polygon/areaFigures';
 import { ACTIVITY_GLYPHS, Icon, type IconName, MARKER_GLYPHS } from '@/components/ui/Icon';
 import { ListRow } from '@/components/ui/ListRow';
 import type { Units } from '@/config/choices';
@@ -12,7 +13,7 @@ import { inkOn } from '@/style/inkOn';
 import { colors, space } from '@/style/theme';
 import type { SummaryOf } from '@/types/library';
 import type { RecordKind } from '@/types/records';
-import { dateText, distanceText, heightText, numberText } from '@/utils/display';
+import { dateText, distanceText, heightText } from '@/utils/display';
 
 const BADGE_PX = 40;
 
@@ -38,7 +39,7 @@ function lookOf(item: SummaryOf<RecordKind>, units: Units): RowLook {
     return {
       icon: 'pentagon',
       color: item.color,
-      facts: [`${numberText(item.areaM2 / 1e4, 2)} ha`, date],
+      facts: [areaFigures(item.areaM2, item.perimeterM, units)[0]!.value, date],
       open: () => openScreen('PolygonEditor', { id }),
     };
   }

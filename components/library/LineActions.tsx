@@ -17,12 +17,11 @@ interface LineActionsProps {
 
 export function LineActions({ kind, record }: LineActionsProps) {
   const { id } = record;
+  // One at a time, since Android refuses a second share sheet while one is open.
   const [delivering, setDelivering] = useState<Delivery | null>(null);
   const [isRenaming, setIsRenaming] = useState(false);
 
   async function deliver(delivery: Delivery) {
-    // Android refuses a second share sheet while one is open.
-    if (delivering) return;
     setDelivering(delivery);
     await deliverGpx(record, delivery);
     setDelivering(null);
@@ -39,12 +38,14 @@ export function LineActions({ kind, record }: LineActionsProps) {
           icon="file-download"
           label="Export GPX"
           isBusy={delivering === 'export'}
+          isDisabled={delivering === 'share'}
           onPress={() => deliver('export')}
         />
         <ActionTile
           icon="share"
           label="Share"
           isBusy={delivering === 'share'}
+          isDisabled={delivering === 'export'}
           onPress={() => deliver('share')}
         />
         {kind === 'route' && (

@@ -3,7 +3,7 @@ import { ticksAround, ticksWithin } from '@/core/profile/axis';
 import type { Profile } from '@/core/profile/profile';
 import { METRES_PER_FOOT, METRES_PER_MILE, numberText } from '@/utils/display';
 
-const PADDING = { top: 8, right: 16, bottom: 22, left: 44 };
+const PADDING = { top: 12, right: 16, bottom: 22, left: 44 };
 const MIN_HEIGHT_SPAN_M = 40;
 const LABEL_WIDTH_PX = 56;
 const LABEL_HEIGHT_PX = 22;

@@ -3,7 +3,9 @@ import { join } from 'node:path';
 import { pathToFileURL } from 'node:url';
 import { Platform } from 'react-native';
 import { readGpx } from '@/core/gpx/readGpx';
-import { gpxDocument, longHikeGpx, ONE_TRACK_TWO_WAYPOINTS } from '@/e2e/support/gpxFiles';
+import { gpxDocument, ONE_TRACK_TWO_WAYPOINTS } from '@/e2e/support/gpxFiles';
+import { sharedContent } from './fakes/fileSystem';
+import { openLink } from './fakes/linking';
 import { picker, willPick } from './fakes/documentPicker';
 import { fileSheet } from './fakes/sharing';
 import { databaseDisk } from './fakes/sqlite';
@@ -125,9 +127,14 @@ test('bad files, a full disk and Cancel save nothing, and a repeated or partial 
   await app.tap('OK');
   databaseDisk.isFull = false;
 
-  willPick('long.gpx', longHikeGpx(100_000));
+  let finishReading;
+  const slowRead = new Promise((resolve) => (finishReading = resolve));
+  jest.spyOn(require('expo-file-system').File.prototype, 'bytes').mockReturnValueOnce(slowRead);
+  willPick('col.gpx', ONE_TRACK_TWO_WAYPOINTS);
   await app.tap('Import GPX');
+  await app.see('Import progress');
   await app.tap('Cancel');
+  finishReading(new Uint8Array(Buffer.from(ONE_TRACK_TWO_WAYPOINTS)));
   await app.seeNo('Importing GPX');
   await app.see(EMPTY);
 
@@ -143,11 +150,14 @@ test('bad files, a full disk and Cancel save nothing, and a repeated or partial 
   await app.see('Distance: 2.22 km');
   await app.tap('Back');
 
-  willPick('again.gpx', ONE_TRACK_TWO_WAYPOINTS);
-  await app.tap('Import GPX');
+  const attachment = join(deviceFolder(), 'attachment');
+  writeFileSync(attachment, ONE_TRACK_TWO_WAYPOINTS);
+  sharedContent.paths.set('content://mail/42', attachment);
+  openLink('content://mail/42');
   await app.tap('Import a copy');
   await app.see(/Skipped 2 waypoints: already among your markers/);
   await app.tap('OK');
   await app.tap('Back');
   await app.see('2 routes');
+  expect(existsSync(attachment)).toBe(true);
 });

@@ -116,7 +116,7 @@ async function importEach(files: IncomingFile[]): Promise<void> {
 export function importFiles(files: IncomingFile[]): Promise<void> {
   lastImport = lastImport
     .then(() => importEach(files))
-    .catch((error) => notifyFailure('Could not tidy up after the import.', error));
+    .catch((error) => notifyFailure('Could not show the import.', error));
   return lastImport;
 }
 

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { existsSync } from 'node:fs';
 import { mkdir, readdir, readFile, rename, rm, stat, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { LRUCache } from 'lru-cache';
@@ -29,9 +30,9 @@ export class TileCache {
 
   /** Takes stock of the files of an earlier run. */
   async open(): Promise<void> {
-    await mkdir(this.folder, { recursive: true });
+    const names = existsSync(this.folder) ? await readdir(this.folder).catch(this.onError) : [];
     const found = [];
-    for (const name of await readdir(this.folder)) {
+    for (const name of names ?? []) {
       const stats = await stat(join(this.folder, name)).catch(this.onError);
       if (stats) found.push({ name, size: onDisk(stats.size), writtenMs: stats.mtimeMs });
     }

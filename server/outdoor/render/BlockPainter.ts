@@ -22,9 +22,8 @@ import { writeSymbolFiles } from './symbolFiles';
 // JPEG takes a seventh of the time of WebP's fastest method, for the same size and look.
 const OPAQUE_FORMAT = 'jpeg60';
 const EDGE_FORMAT = 'webp:quality=65:method=0';
-
-const mapnik = loadMapnik();
-mapnik.register_default_fonts();
+/** Mapnik truncates a pattern's origin, which exactly on a pixel's edge can fall either way. */
+const NUDGE_TILES = 1e-6;
 
 function heightSourceOf(regions: Region[]): HeightSource {
   const folders = regions.map((region) => regionPart(region, 'terrain'));
@@ -37,7 +36,7 @@ function heightSourceOf(regions: Region[]): HeightSource {
 }
 
 function mapFrom(stylesheet: string): MapnikMap {
-  const map = new mapnik.Map(BLOCK_IMAGE_PX, BLOCK_IMAGE_PX);
+  const map = new (loadMapnik().Map)(BLOCK_IMAGE_PX, BLOCK_IMAGE_PX);
   map.fromStringSync(stylesheet, { strict: true });
   return map;
 }
@@ -47,14 +46,15 @@ export class BlockPainter {
   private readonly heightSource: HeightSource;
   private readonly maps = new Map<number, { ground: MapnikMap; features: MapnikMap }>();
   // Reused, because the garbage collector does not feel the weight of Mapnik's images.
-  private readonly image = new mapnik.Image(BLOCK_IMAGE_PX, BLOCK_IMAGE_PX);
-  private readonly tile = new mapnik.Image(TILE_IMAGE_PX, TILE_IMAGE_PX);
+  private readonly image = new (loadMapnik().Image)(BLOCK_IMAGE_PX, BLOCK_IMAGE_PX);
+  private readonly tile = new (loadMapnik().Image)(TILE_IMAGE_PX, TILE_IMAGE_PX);
 
   constructor(
     private readonly regions: Region[],
     private readonly symbolFolder: string,
   ) {
     this.heightSource = heightSourceOf(regions);
+    loadMapnik().register_default_fonts();
     writeSymbolFiles(symbolFolder);
   }
 
@@ -102,19 +102,18 @@ export class BlockPainter {
   }
 
   private draw(map: MapnikMap, { z, x, y }: Block): Promise<void> {
-    map.extent = [
-      ...projectUnit(x / 2 ** z, (y + BLOCK_TILES) / 2 ** z),
-      ...projectUnit((x + BLOCK_TILES) / 2 ** z, y / 2 ** z),
-    ];
+    const corner = (right: number, down: number) =>
+      projectUnit((x + right + NUDGE_TILES) / 2 ** z, (y + down + NUDGE_TILES) / 2 ** z);
+    map.extent = [...corner(0, BLOCK_TILES), ...corner(BLOCK_TILES, 0)];
     return promisify(map.render.bind(map))(this.image, { scale: PIXEL_RATIO });
   }
 
   private async drawWithContourLabels(map: MapnikMap, block: Block, grid: HeightGrid) {
     const features = indexLines(grid, block);
     if (features.length === 0) return this.draw(map, block);
-    const layer = new mapnik.Layer(CONTOUR_LABEL_STYLE, PROJECTION);
+    const layer = new (loadMapnik().Layer)(CONTOUR_LABEL_STYLE, PROJECTION);
     const inline = JSON.stringify({ type: 'FeatureCollection', features });
-    layer.datasource = new mapnik.Datasource({ type: 'geojson', inline });
+    layer.datasource = new (loadMapnik().Datasource)({ type: 'geojson', inline });
     layer.styles = [CONTOUR_LABEL_STYLE];
     map.add_layer(layer);
     await this.draw(map, block).finally(() => map.remove_layer(map.layers().length - 1));

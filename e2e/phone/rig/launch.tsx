@@ -41,6 +41,8 @@ async function startApp(state: 'active' | 'background', unmount?: () => void) {
   jest.resetModules();
   setAppState(state);
   const stopTimers = trackTimers();
+  // Loading Expo installs its own fetch, whose native side is not here.
+  require('expo');
   Object.defineProperty(globalThis, 'fetch', {
     value: phoneFetch,
     configurable: true,

@@ -130,7 +130,6 @@ test('a plan expires offline, and what was saved stays', async ({ app, page, con
   await app.see(/^Prices could not be loaded/);
   await inspect(app, 'upgrade-offline');
   await app.tap('Back');
-  await app.tap('Not now');
   await openMarkers(app);
   await app.see(/^Spring, /);
 });

@@ -7,7 +7,7 @@ import { join } from 'node:path';
 
 /** The server as `npm run server` starts it, in a process that can be killed. */
 export async function spawnServer(env: Record<string, string>) {
-  const child = spawn(process.execPath, ['--import', 'tsx', 'tools/serve.ts'], {
+  const child = spawn(process.execPath, ['--import', 'tsx', 'tools/command.ts', 'server'], {
     env: { PATH: process.env.PATH, PORT: '0', LOG_LEVEL: 'silent', ...env },
     stdio: ['ignore', 'pipe', 'inherit'],
   });

@@ -1,4 +1,5 @@
 import type { ActiveRecording } from '@/stores/recordingStore';
+import { useSimulationStore } from '@/stores/simulationStore';
 import { useGpsNowMs } from './usePosition';
 
 const SIGNAL_LOST_AFTER_MS = 120_000;
@@ -15,7 +16,8 @@ export function useRecordingClock({
 }: ActiveRecording) {
   const nowMs = useGpsNowMs();
   const isRunning = state === 'recording';
-  const silenceMs = nowMs - signalAtMs;
+  // A fast simulation's clock runs ahead of its fixes, though it never loses the signal.
+  const silenceMs = useSimulationStore(({ isOn }) => isOn) ? 0 : nowMs - signalAtMs;
   return {
     elapsedS: (elapsedMs + (isRunning ? Math.max(0, nowMs - viewedAtMs) : 0)) / 1000,
     speedMps: isRunning && silenceMs < FIX_FRESH_FOR_MS ? speedMps : null,

@@ -49,6 +49,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.xs,
+    marginRight: space.m,
     paddingHorizontal: space.m,
     paddingVertical: space.xs,
     borderRadius: radius.pill,

@@ -15,7 +15,7 @@ export function RecordingFigures({ recording }: RecordingFiguresProps) {
   const units = useUnits();
   const altitudeM = usePositionStore(({ fix }) => fix?.ele);
   const { elapsedS, speedMps, signalLostAtMs } = useRecordingClock(recording);
-  const { distanceM, ascentM, movingTimeS } = recording;
+  const { distanceM, ascentM, movingTimeS, elapsedMs } = recording;
   return (
     <View style={styles.rows}>
       <FigureRow
@@ -40,7 +40,7 @@ export function RecordingFigures({ recording }: RecordingFiguresProps) {
           { label: 'Speed', value: speedText(speedMps, units) },
           {
             label: 'Average speed',
-            value: speedText(elapsedS >= 1 ? distanceM / elapsedS : null, units),
+            value: speedText(elapsedMs >= 1000 ? (distanceM * 1000) / elapsedMs : null, units),
           },
         ]}
       />

@@ -10,7 +10,7 @@ interface Reach {
   paceOverM: number;
 }
 
-const POSITION_REACH: Reach = { ms: 18_000, m: 9, paceOverM: 20 };
+const POSITION_REACH: Reach = { ms: 18_000, m: 11, paceOverM: 20 };
 const HEIGHT_REACH: Reach = { ms: 60_000, m: 70, paceOverM: 70 };
 
 export interface SmoothingState {

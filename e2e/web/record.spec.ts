@@ -1,22 +1,8 @@
-import type { Page } from '@playwright/test';
 import { offset, TRAILHEAD, walk, withNoise } from '@/e2e/support/walks';
-import type { Fix } from '@/types/geo';
-import { expect, test } from './rig/webRig';
+import { receiver } from './rig/receiver';
+import { test } from './rig/webRig';
 
 const AT_TRAILHEAD = { ...TRAILHEAD, zoom: 15 };
-
-/** Chromium's own geolocation, which Playwright's wrapper gives no height. */
-async function receiver(page: Page) {
-  await page.context().grantPermissions(['geolocation']);
-  const session = await page.context().newCDPSession(page);
-  return ({ lat, lon, ele, acc }: Fix) =>
-    session.send('Emulation.setGeolocationOverride', {
-      latitude: lat,
-      longitude: lon,
-      accuracy: acc,
-      altitude: ele,
-    });
-}
 
 test('Acceptance check 3: Free user → tap Record → the paywall sheet names "Track recording"', async ({
   app,

@@ -17,13 +17,20 @@ export interface LocationObstacle {
   settingsPage: 'app' | 'device';
 }
 
-const EXPLANATIONS: Record<Purpose, string> = {
-  locate: 'Outdoor GPS uses your location to show where you are on the map.',
-  record:
-    'Outdoor GPS uses your location to record your track, also while the screen is locked or the app is closed, until you tap Stop.',
-  follow:
-    'Outdoor GPS uses your location to guide you and to warn you off the track, also while the screen is locked or the app is closed, until you exit.',
+const USES: Record<Purpose, string> = {
+  locate: 'show where you are on the map',
+  record: 'record your track until you tap Stop',
+  follow: 'guide you and warn you off the track until you exit',
 };
+
+// Google Play requires the second sentence before the system's prompt.
+function explanation(purpose: Purpose, { background }: LocationAccess): string {
+  const use = `Outdoor GPS uses your location to ${USES[purpose]}.`;
+  const runsUnseen = purpose !== 'locate' && background !== 'unavailable';
+  return runsUnseen
+    ? `${use} It does so also while the screen is locked or the app is closed.`
+    : use;
+}
 
 const SWITCHED_OFF: LocationObstacle = {
   title: 'Location is switched off',
@@ -90,7 +97,7 @@ async function offer(purpose: Purpose, title: string, message: string, action: s
 async function obtainAccess(purpose: Purpose): Promise<boolean> {
   let access = await refreshLocationAccess();
   if (access.isSwitchedOn && access.permission === 'unasked') {
-    if (!(await offer(purpose, 'Use your location?', EXPLANATIONS[purpose], 'Continue'))) {
+    if (!(await offer(purpose, 'Use your location?', explanation(purpose, access), 'Continue'))) {
       return false;
     }
     await requestLocationPermission();

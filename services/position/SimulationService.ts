@@ -8,12 +8,15 @@ import { advanceGpsClock, gpsNowMs } from './gpsClock';
 import { isTrackingHeld, renewTracking } from './TrackingService';
 
 const TICK_MS = 250;
+/** A browser stalls the timers of a hidden page. That time is not walked. */
+const LONGEST_TICK_MS = 2000;
 const SIMULATED_ACCURACY_M = 5;
 
 let shownLine: Line | undefined;
 let walker: SimulatedWalker | undefined;
 let timer: ReturnType<typeof setTimeout> | undefined;
 let lastFixMs = 0;
+let tickedAtMs = 0;
 
 function currentWalker(): SimulatedWalker {
   const line = shownLine ?? walker?.line ?? practiceLoop(startingCamera().center);
@@ -27,9 +30,10 @@ async function tick(): Promise<void> {
   // The walker waits for Start.
   const isWalking = simulation.isWalking && isTrackingHeld();
   const person = currentWalker();
-  if (isWalking) advanceGpsClock(TICK_MS * (speed - 1));
-  // A browser stalls the timers of a hidden page, and that time is not walked.
-  lastFixMs = Math.max(lastFixMs, gpsNowMs() - 60_000);
+  const realMs = Math.min(LONGEST_TICK_MS, Date.now() - tickedAtMs);
+  tickedAtMs = Date.now();
+  if (isWalking) advanceGpsClock(realMs * (speed - 1));
+  lastFixMs = Math.max(lastFixMs, gpsNowMs() - LONGEST_TICK_MS * speed - 1000);
   const fixes: Fix[] = [];
   while (lastFixMs + 1000 <= gpsNowMs()) {
     lastFixMs += 1000;
@@ -55,6 +59,7 @@ useSimulationStore.subscribe(({ isOn }, before) => {
   clearTimeout(timer);
   timer = walker = undefined;
   lastFixMs = gpsNowMs();
+  tickedAtMs = Date.now();
   // Neither source's position says anything about the other's.
   usePositionStore.setState({ fix: null, headingDeg: null });
   useSimulationStore.setState({ isWalking: isOn, isOffLine: false });

@@ -11,13 +11,13 @@ import { database } from '@/services/database/database';
 import { saveRecords } from '@/services/library/LibraryService';
 import { openScreen } from '@/services/navigation';
 import { runPaced } from '@/services/pacing';
+import { gathering } from '@/services/position/gathering';
 import { advanceGpsClock, gpsNowMs } from '@/services/position/gpsClock';
 import { ensureLocationAccess } from '@/services/position/LocationAccessService';
 import { holdTracking, releaseTracking } from '@/services/position/TrackingService';
 import { useRecordingStore } from '@/stores/recordingStore';
 import { useSettingsStore } from '@/stores/settingsStore';
 import { useSimulationStore } from '@/stores/simulationStore';
-import type { Fix } from '@/types/geo';
 import type { RecordingState, TrackPoint } from '@/types/recording';
 import { messageOf } from '@/utils/errors';
 import { eraseRecording, Recording } from './Recording';
@@ -42,9 +42,10 @@ function publish(): void {
   });
 }
 
-/** Stores what has changed. A failure is shown, and the recording goes on in memory. */
+/** Shows and stores what has changed. A failure is shown, and the recording goes on in memory. */
 async function keep(changed: Recording, finalPoints: TrackPoint[]): Promise<void> {
   liveTrack?.add(finalPoints);
+  if (isInFront() || changed.status.state !== 'recording') publish();
   const writeError = await changed.write().then(() => null, messageOf);
   if (writeError === useRecordingStore.getState().writeError) return;
   useRecordingStore.setState({ writeError });
@@ -69,17 +70,12 @@ async function open(): Promise<Recording | null> {
 }
 
 /** Resolves once the fixes are on disk. It needs no screen, account or network. */
-export function recordFixes(fixes: Fix[]): Promise<void> {
-  return jobs.add(async () => {
-    const current = await open();
-    if (!current) return;
-    if (current.status.state === 'recording' && useSimulationStore.getState().isOn) {
-      current.markSimulated();
-    }
-    await keep(current, current.addFixes(fixes));
-    if (isInFront() && current.status.state === 'recording') publish();
-  });
-}
+export const recordFixes = gathering(jobs, async (fixes) => {
+  const current = await open();
+  if (current?.status.state !== 'recording') return;
+  if (useSimulationStore.getState().isOn) current.markSimulated();
+  await keep(current, current.addFixes(fixes));
+});
 
 /** The task runs on through a pause, as Android would not start it again from the background. */
 function suitTracking(): Promise<void> {
@@ -94,7 +90,6 @@ function enter(state: RecordingState): Promise<void> {
     // Stopping ended the simulation, and with it the lead of its clock.
     if (isSimulated) advanceGpsClock(conditioner.settledAtMs - gpsNowMs());
     await keep(recording, recording.enter(state, gpsNowMs()));
-    publish();
     await suitTracking();
   });
 }
@@ -105,9 +100,7 @@ export async function startRecording(): Promise<void> {
     if (await open()) return;
     recording = Recording.start(database, newId(), gpsNowMs());
     liveTrack = new LiveTrack();
-    await keep(recording, []);
-    publish();
-    await suitTracking();
+    await Promise.all([keep(recording, []), suitTracking()]);
   });
   await allowNotices();
 }
@@ -202,8 +195,8 @@ export async function reopenRecording(): Promise<void> {
 }
 
 export function startRecorder(): Promise<void> {
-  watchInFront((inFront) => {
-    if (inFront) publish();
+  // On leaving, a last chance to store; on returning, the figures catch up.
+  watchInFront(() => {
     void retryRecordingWrite();
   });
   beforeTabHandover(async () => {

@@ -1,5 +1,12 @@
 // react-native-maps with the Google provider, as its JavaScript and native source behave.
-import { useEffect, useEffectEvent, useImperativeHandle, useRef, useState } from 'react';
+import {
+  useEffect,
+  useEffectEvent,
+  useImperativeHandle,
+  useLayoutEffect,
+  useRef,
+  useState,
+} from 'react';
 import { Platform, View } from 'react-native';
 import { deviceState, pause } from '../rig/device';
 
@@ -18,12 +25,12 @@ export default function MapView({ ref, children, ...props }: any) {
     return () => clearTimeout(timer);
   }, [canStart]);
   const onReady = useEffectEvent(() => props.onMapReady());
-  useEffect(() => {
+  useLayoutEffect(() => {
     if (isReady) onReady();
   }, [isReady]);
 
   const latest = useRef(props);
-  useEffect(() => {
+  useLayoutEffect(() => {
     latest.current = props;
   });
 

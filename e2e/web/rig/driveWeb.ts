@@ -53,6 +53,7 @@ export function driveWeb(page: Page, serverUrl: string) {
   return {
     page,
     byLabel,
+    waitFor: (check: () => unknown) => expect(check).toPass({ timeout: 30_000 }),
     labelOf: (match: Match) => byLabel(match).getAttribute('aria-label'),
     seed,
     /** `at` is where the home map was last left. */

@@ -1,5 +1,6 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
-import { useRef } from 'react';
+import { useEffect, useRef } from 'react';
+import { beforeTabHandover } from '@/platform/singleTab';
 import type { RouteEditing } from '@/services/planning/RouteEditingService';
 import { ask, notifyFailure } from '@/stores/feedbackStore';
 
@@ -10,6 +11,7 @@ export function useDraftGuard(
 ): (move: () => void) => void {
   const navigation = useNavigation();
   const mayLeave = useRef(false);
+  useEffect(() => beforeTabHandover(async () => !hasChanges), [hasChanges]);
   usePreventRemove(hasChanges, async ({ data }) => {
     if (!mayLeave.current) {
       const answer = await ask({

@@ -20,6 +20,7 @@ const STROKE_TOLERANCE_PX = 1.5;
 export function useRouteEditor(editing: RouteEditing) {
   const { planner } = editing;
   const state = useStore(planner.store);
+  const storedPlan = useStore(editing.stored, ({ plan }) => plan);
   const isOnline = useConnectionStore((connection) => connection.isOnline);
   const chosenMode = usePlannerStore((settings) => settings.mode);
   const [isStroking, setIsStroking] = useState(false);
@@ -42,6 +43,7 @@ export function useRouteEditor(editing: RouteEditing) {
     isStroking,
     selected,
     hasChanges: editing.hasChanges(state),
+    isDraftStored: storedPlan === state.plan,
     select: (index: number | null) =>
       setSelection(index === null ? null : { plan: state.plan, index }),
     chooseMode(next: LegMode) {

@@ -27,9 +27,9 @@ interface PlanDrawerProps {
 }
 
 function hintFor({ plan, layout, isStroking }: RouteEditor, verb: string): string {
-  if (isStroking) return 'Drag on the map to draw';
+  if (isStroking) return 'Drag to draw';
   if (layout.legs.some(({ state }) => state === 'waiting')) return 'Finding the trail…';
-  return plan.start ? `${verb} the next point` : `${verb} the map to start`;
+  return plan.start ? `${verb} to go on` : `${verb} the map to start`;
 }
 
 export function PlanDrawer({ title, editor, shortcuts, onScrub, onSave }: PlanDrawerProps) {
@@ -38,6 +38,7 @@ export function PlanDrawer({ title, editor, shortcuts, onScrub, onSave }: PlanDr
   const isWide = useIsWide();
   const isTall = useWindowDimensions().height >= PROFILE_IN_PEEK_FROM_PX;
   const isEmpty = layout.legs.length === 0;
+  const draftNote = editor.hasChanges && editor.isDraftStored ? ' · Draft kept' : '';
   const climbText = (metres: number) =>
     heightText(layout.heights === 'none' ? null : metres, units);
   const profile = layout.heights !== 'none' && (
@@ -47,7 +48,7 @@ export function PlanDrawer({ title, editor, shortcuts, onScrub, onSave }: PlanDr
   return (
     <Drawer
       title={title}
-      subtitle={hintFor(editor, isWide ? 'Click' : 'Tap')}
+      subtitle={hintFor(editor, isWide ? 'Click' : 'Tap') + draftNote}
       headerRight={
         <View style={styles.history}>
           <IconButton

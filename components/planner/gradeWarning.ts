@@ -15,5 +15,5 @@ export function gradeWarning(grade: TrailGrade | undefined, activity: Activity):
   }
   if (activity === 'bike' && level >= 2)
     return `Mountain path (T${level}): expect to push or carry.`;
-  return level === 3 ? 'Demanding mountain path (T3): it needs a sure foot.' : null;
+  return level === 3 ? 'Includes demanding paths (T3).' : null;
 }

@@ -1,3 +1,4 @@
+import { createStore } from 'zustand';
 import type { Activity } from '@/config/choices';
 import { settle } from '@/core/route/edits';
 import { emptyPlan, type Plan } from '@/core/route/plan';
@@ -26,6 +27,8 @@ export class RouteEditing {
   readonly planner: RoutePlanner;
   /** What there is without the draft. */
   readonly savedPlan: Plan;
+  /** The newest plan that a reload would bring back. */
+  readonly stored = createStore<{ plan: Plan | null }>(() => ({ plan: null }));
   private writing: Promise<void> | null = null;
   private isClosed = false;
 
@@ -98,6 +101,7 @@ export class RouteEditing {
           ? { plan: settle(written.plan, written.layout), basedOn }
           : null;
         await storeDraft(database, draft, this.original?.id);
+        this.stored.setState({ plan: written.plan });
       }
     } catch (error) {
       notifyFailure('The draft could not be kept.', error);

@@ -18,21 +18,23 @@ export function memoryStorage(items = new Map<string, string>()) {
   };
 }
 
+export const toSend = ({ kind, record }) => ({ kind, id: record.id, json: JSON.stringify(record) });
+
 export function pathWithQuery(path: string, query = {}) {
   return `${path}?${new URLSearchParams(query)}`;
 }
 
 /** The app's own `request` needs a phone or a browser. This one fails in the same shape. */
 export function requesterFor(urlOf: () => string, token: string): Requester {
-  return async (path, { method, query, body, rawBody, reply, signal }) => {
+  return async (path, { method, query, rawBody, reply, signal }) => {
     const response = await fetch(urlOf() + pathWithQuery(path, query), {
       method,
       signal: AbortSignal.any([signal]),
       headers: {
         authorization: `Bearer ${token}`,
-        ...(method && { 'content-type': rawBody?.contentType ?? 'application/json' }),
+        ...(rawBody && { 'content-type': rawBody.contentType }),
       },
-      body: rawBody?.content ?? JSON.stringify(body),
+      body: rawBody?.content,
     });
     const json = await response.json();
     if (!response.ok)

@@ -238,10 +238,10 @@ class Device {
     }));
     const storage = memoryStorage(this.items);
 
-    const request: Requester = (path, { method = 'GET', query, body, reply }) =>
+    const request: Requester = (path, { method = 'GET', query, rawBody, reply }) =>
       new Promise((resolve, reject) => {
         history.flights.push({
-          send: () => history.world.serve(method, pathWithQuery(path, query), body),
+          send: () => history.world.serve(method, pathWithQuery(path, query), rawBody?.content),
           land: async ({ status, json }) => {
             if (!app.isAlive) return;
             await this.whileAlive(() => {

@@ -6,7 +6,7 @@ import { sql } from 'kysely';
 import { describe, expect, onTestFinished, test, vi } from 'vitest';
 import { draftOf, sampleMarker, sampleTrack } from '@/e2e/support/sampleRecords';
 import { startStandIn } from '@/e2e/support/standIn';
-import { NEVER, openSyncDevice, requesterFor } from '@/e2e/support/syncDevice';
+import { NEVER, openSyncDevice, requesterFor, toSend } from '@/e2e/support/syncDevice';
 import { createTestDatabase, ENGINES, hasPostgres } from '@/e2e/support/testDatabase';
 import { SyncApi } from '@/services/sync/SyncApi';
 import { canStartPostgres, spawnServer, startOwnPostgres } from './processes';
@@ -42,7 +42,7 @@ async function expectNothingLost(address: { url: string }, outage: () => Promise
   const writers = Array.from({ length: 8 }, async () => {
     while (isWriting) {
       const record = sampleMarker();
-      await api.sendRecords([{ kind: 'marker', record }], 0, NEVER).then(
+      await api.sendRecords([toSend({ kind: 'marker', record })], NEVER).then(
         () => acknowledged.push(record.id),
         () => sleep(20, failures++),
       );

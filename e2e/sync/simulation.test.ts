@@ -40,7 +40,7 @@ async function newWorld(seed: number): Promise<World> {
     .returning('id')
     .executeTakeFirstOrThrow();
   const { token } = await openSession(db, userId, 'password', now());
-  const headers = { authorization: `Bearer ${token}` };
+  const headers = { authorization: `Bearer ${token}`, 'content-type': 'application/json' };
   return {
     userId,
     clock,

@@ -94,6 +94,13 @@ function* packGeometry(fields: object, points: readonly object[]): Steps<string>
   return lines.join('\n');
 }
 
+/** The geometry's fields as they stand inside a JSON object, made without parsing a point. */
+export function geometryMembers(kind: RecordKind, geometry: string | null): string[] {
+  if (kind === 'marker') return [];
+  const [fields, ...runs] = geometry!.split('\n').map((line) => line.slice(1, -1));
+  return [`"${POINTS_FIELDS[kind]}":[${runs.join()}]`, ...(fields ? [fields] : [])];
+}
+
 export function* unpackGeometry(kind: RecordKind, geometry: string | null): Steps<object> {
   if (kind === 'marker') return {};
   const [fields, ...lines] = geometry!.split('\n');

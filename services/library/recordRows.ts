@@ -1,7 +1,7 @@
 import type { Steps } from '@/core/steps';
 import type { RecordRef } from '@/types/library';
 import type { Sql, SqlValue } from '@/types/sql';
-import { unpackGeometry, type PackedRecord } from './packing';
+import { geometryMembers, unpackGeometry, type PackedRecord } from './packing';
 
 export const GUEST = '';
 
@@ -39,6 +39,11 @@ export function unpackHead<Result>(row: RecordRow): Result {
 
 export function* unpackRecord<Result>(row: WholeRow): Steps<Result> {
   return { ...unpackHead<Result>(row), ...(yield* unpackGeometry(row.kind, row.geometry)) };
+}
+
+export function recordJson(row: WholeRow): string {
+  const head = JSON.stringify(unpackHead(row)).slice(1, -1);
+  return `{${[head, ...geometryMembers(row.kind, row.geometry)].join()}}`;
 }
 
 export const refKey = ({ kind, id }: RecordRef) => `${kind}/${id}`;

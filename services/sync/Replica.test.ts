@@ -1,6 +1,12 @@
 import { sql } from 'kysely';
 import { afterAll, afterEach, beforeAll, beforeEach, expect, test, vi } from 'vitest';
-import { draftOf, sampleMarker, sampleRoute, sampleTrack } from '@/e2e/support/sampleRecords';
+import {
+  draftOf,
+  sampleMarker,
+  samplePolygon,
+  sampleRoute,
+  sampleTrack,
+} from '@/e2e/support/sampleRecords';
 import { startStandIn, type StandIn } from '@/e2e/support/standIn';
 import type { TestAccount } from '@/e2e/support/standInTypes';
 import { NEVER, openSyncDevice } from '@/e2e/support/syncDevice';
@@ -163,6 +169,19 @@ test('unsent edits and files wait for their own account, and go to no other', as
   expect(await namesOnServer()).toEqual(['By the guest']);
   expect(await filesOf(account)).toMatchObject([{ name: 'walk.gpx' }]);
   expect(await device.database.all('SELECT id FROM file_uploads')).toEqual([]);
+});
+
+test.each([
+  ['route', sampleRoute({ segmentStarts: [7], legs: [{ endIndex: 8000, mode: 'trail' }] }, 8001)],
+  ['track', sampleTrack({ elapsedS: 900 })],
+  ['polygon', samplePolygon({ note: 'Two\nlines, "quoted"' })],
+  ['marker', sampleMarker({ name: '007 🏔', ele: null })],
+] as const)('a %s is the same on both devices', async (kind, record) => {
+  await phone.store.save([draftOf(kind, record)]);
+  await syncAll(phone, desk);
+  const arrived = await desk.store.load(kind, record.id);
+  expect(arrived).toEqual(await phone.store.load(kind, record.id));
+  expect(arrived.name).toBe(record.name);
 });
 
 test('a line from another client shows its true distance and descent', async () => {

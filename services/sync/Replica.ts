@@ -2,7 +2,7 @@ import { BATCH_MAX_CHARS, batchesOf } from '@/core/sync/batches';
 import { failureKindOf } from '@/core/sync/retry';
 import type { KeyValueStorage } from '@/platform/keyValue';
 import type { QueuedDatabase } from '@/services/database/QueuedDatabase';
-import type { KindAndRecord } from '@/types/library';
+import { refKey } from '@/services/library/recordRows';
 import { messageOf } from '@/utils/errors';
 import type { SyncApi } from './SyncApi';
 import { SyncLedger, type Arrival } from './SyncLedger';
@@ -111,8 +111,7 @@ export class Replica {
     await this.readClock(signal);
     const offered = await this.ledger.offer(batch);
     if (offered.length === 0) return;
-    const chars = batch.reduce((sum, record) => sum + record.chars, 0);
-    const results = await api.sendRecords(offered, chars, signal).catch((error: unknown) => {
+    const results = await api.sendRecords(offered, signal).catch((error: unknown) => {
       const failure = failureKindOf(error);
       if (failure === 'refused' && offered.length === 1) {
         return [{ error: { message: messageOf(error) } }];
@@ -128,15 +127,12 @@ export class Replica {
     const answers = results.flatMap((reply, index) => {
       const sent = offered[index]!;
       if (!('error' in reply)) return [{ sent, reply }];
-      this.refuse(sent, reply.error.message);
+      this.queue.noteRefusal(sent, sent.updatedMs, reply.error.message);
+      const { name } = batch.find((record) => refKey(record) === refKey(sent))!;
+      events.onRefusal(name, reply.error.message);
       return [];
     });
     events.onArrivals(await this.ledger.settle(answers), 'push');
-  }
-
-  private refuse({ kind, record }: KindAndRecord, reason: string): void {
-    this.queue.noteRefusal({ kind, id: record.id }, Date.parse(record.updatedAt), reason);
-    this.parts.events.onRefusal(record.name, reason);
   }
 
   /** Resolves to whether it had to ask the server. */

@@ -1,5 +1,5 @@
 import type { RequestOptions } from '@/services/api/ApiService';
-import type { KindAndRecord } from '@/types/library';
+import type { RecordRef } from '@/types/library';
 import {
   batchReplySchema,
   changesPageSchema,
@@ -52,18 +52,24 @@ export class SyncApi {
 
   /** One result a record, in their order. */
   async sendRecords(
-    changes: KindAndRecord[],
-    chars: number,
+    records: readonly (RecordRef & { json: string })[],
     signal: AbortSignal,
   ): Promise<WriteResult[]> {
-    const common = { query: { device: this.device }, deadlineMs: uploadDeadlineMs(chars), signal };
-    if (changes.length === 1) {
-      const { kind, record } = changes[0]!;
-      const put = { method: 'PUT', body: record, reply: writeReplySchema } as const;
-      return [await this.call(`/${kind}s/${record.id}`, { ...common, ...put })];
+    const carrying = (content: string) => ({
+      query: { device: this.device },
+      rawBody: { contentType: 'application/json', content },
+      deadlineMs: uploadDeadlineMs(content.length),
+      signal,
+    });
+    if (records.length === 1) {
+      const { kind, id, json } = records[0]!;
+      const put = { ...carrying(json), method: 'PUT', reply: writeReplySchema } as const;
+      return [await this.call(`/${kind}s/${id}`, put)];
     }
-    const post = { method: 'POST', body: { changes }, reply: batchReplySchema } as const;
-    return (await this.call('/changes', { ...common, ...post })).results;
+    const changes = records.map(({ kind, json }) => `{"kind":"${kind}","record":${json}}`);
+    const body = carrying(`{"changes":[${changes.join()}]}`);
+    return (await this.call('/changes', { ...body, method: 'POST', reply: batchReplySchema }))
+      .results;
   }
 
   async uploadFile(

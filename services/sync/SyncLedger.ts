@@ -5,8 +5,8 @@ import { packRecords, type PackedRecord } from '@/services/library/packing';
 import {
   findRows,
   GUEST,
+  recordJson,
   refKey,
-  unpackRecord,
   withRows,
   writeRows,
   type RecordRow,
@@ -14,7 +14,7 @@ import {
   type WholeRow,
 } from '@/services/library/recordRows';
 import { runPaced } from '@/services/pacing';
-import type { KindAndRecord, RecordRef } from '@/types/library';
+import type { RecordRef } from '@/types/library';
 import type { Sql } from '@/types/sql';
 import type { Change, ChangesPage, WriteReply } from '@/types/sync';
 
@@ -25,6 +25,11 @@ export interface WaitingRecord extends RecordRef {
   name: string;
   updatedMs: number;
   chars: number;
+}
+
+export interface OfferedRecord extends RecordRef {
+  updatedMs: number;
+  json: string;
 }
 
 export interface Arrival extends RecordRef {
@@ -87,7 +92,7 @@ export class SyncLedger {
   }
 
   /** Reads records to send and fixes their times, so that sending one again changes nothing. */
-  async offer(refs: readonly RecordRef[]): Promise<KindAndRecord[]> {
+  async offer(refs: readonly RecordRef[]): Promise<OfferedRecord[]> {
     const rows = await this.database.transaction(async (sql) => {
       const found = [...(await this.find(sql, refs)).values()];
       const keys = found.filter((row) => row.upload !== 'done').map((row) => [row.key]);
@@ -104,24 +109,26 @@ export class SyncLedger {
           WHERE key IN (VALUES ${values})`,
       );
     });
-    const records = [];
-    for (const row of rows)
-      records.push({ kind: row.kind, record: await runPaced(unpackRecord(row)) });
-    return records as KindAndRecord[];
+    return rows.map((row) => ({
+      kind: row.kind,
+      id: row.id,
+      updatedMs: row.updated_ms,
+      json: recordJson(row),
+    }));
   }
 
   /** Takes the server's answers. A record edited again in the meantime keeps waiting. */
-  async settle(answers: readonly { sent: KindAndRecord; reply: WriteReply }[]): Promise<Arrival[]> {
+  async settle(answers: readonly { sent: OfferedRecord; reply: WriteReply }[]): Promise<Arrival[]> {
     const winners = await this.pack(
       answers.flatMap(({ sent, reply }) => (reply.record ? { kind: sent.kind, ...reply } : [])),
     );
-    const refs = answers.map(({ sent }) => ({ kind: sent.kind, id: sent.record.id }));
+    const refs = answers.map(({ sent }) => sent);
     return this.database.transaction(async (sql) => {
       const rows = await this.find(sql, refs);
       const settled = new Set<string>();
-      const versions = answers.flatMap(({ sent, reply }, index) => {
-        const row = rows.get(refKey(refs[index]!));
-        if (row?.upload !== 'offered' || row.updated_ms !== Date.parse(sent.record.updatedAt)) {
+      const versions = answers.flatMap(({ sent, reply }) => {
+        const row = rows.get(refKey(sent));
+        if (row?.upload !== 'offered' || row.updated_ms !== sent.updatedMs) {
           return [];
         }
         settled.add(refKey(row));

@@ -64,7 +64,7 @@ export function IdentitySection({ user }: IdentitySectionProps) {
           message={
             user.hasDuoInvitation
               ? 'You are invited to a Duo plan. Confirm your address to join.'
-              : 'Your address is not confirmed yet.'
+              : 'Your address is unconfirmed.'
           }
           action={{ label: 'Send link', onPress: sendLink }}
         />

@@ -16,7 +16,7 @@ import { FRENCH_MAPS, planText } from './planText';
 type Benefit = { icon: IconName; benefit: string };
 
 const PLAN_BENEFITS: Benefit[] = [
-  { icon: 'timeline', benefit: 'Record your way, even with the screen locked' },
+  { icon: 'timeline', benefit: 'Record tracks with the screen locked' },
   { icon: 'navigation', benefit: 'Follow a route, with an alert if you stray' },
   { icon: 'download', benefit: 'Download maps for where there is no signal' },
   { icon: 'description', benefit: 'Export routes and tracks as GPX files' },

@@ -1,9 +1,11 @@
+import { Icon } from '@/components/ui/Icon';
 import { ListRow } from '@/components/ui/ListRow';
 import { Section } from '@/components/ui/Page';
 import { Segments } from '@/components/ui/Segments';
 import { useUnits } from '@/hooks/useUnits';
 import { chooseUnits } from '@/services/account/ProfileService';
 import { openScreen } from '@/services/navigation';
+import { colors } from '@/style/theme';
 
 const UNIT_OPTIONS = [
   { value: 'metric', label: 'Metric (km, m)' },
@@ -18,6 +20,7 @@ export function PreferencesSection() {
         icon="download"
         title="Offline regions"
         subtitle="Downloaded maps and the cache"
+        trailing={<Icon name="chevron-right" color={colors.grey} />}
         onPress={() => openScreen('OfflineRegions')}
       />
     </Section>

@@ -94,7 +94,10 @@ export function ProductPicker({ shop: { products, terms }, wantsAddon }: Product
             isChosen={id === chosenId}
             isOwned={isOwned(id)}
             isDisabled={!isOnSale(id)}
-            onChoose={() => setTappedId(id)}
+            onChoose={() => {
+              setTappedId(id);
+              setOrder(null);
+            }}
           />
         ))}
       </View>

@@ -67,6 +67,19 @@ test.runIf(hasPostgres)(
   },
 );
 
+test('the embedded database gives back the room of deleted rows', async () => {
+  vi.useFakeTimers({ toFake: ['setInterval', 'clearInterval'] });
+  onTestFinished(() => void vi.useRealTimers());
+  const [{ db }] = await open('pglite');
+  const size = async () =>
+    (await sql<any>`select pg_relation_size('attempts') as bytes`.execute(db)).rows[0].bytes;
+  await sql`insert into attempts select n, 1, now() from generate_series(1, 5000) n`.execute(db);
+  await db.deleteFrom('attempts').execute();
+  expect(await size()).toBeGreaterThan(100_000);
+  vi.advanceTimersByTime(10 * 60_000);
+  await vi.waitFor(async () => expect(await size()).toBe(0), PATIENCE);
+});
+
 describe('the embedded database’s folder', () => {
   test('has at most one owner, however long its path', async () => {
     const folder = path.join(scratch, 'long-'.repeat(40));

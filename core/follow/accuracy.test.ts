@@ -13,9 +13,9 @@ const SPEED_MPS = 1.2;
 const share = (errorsM: number[], limitM: number) =>
   errorsM.filter((errorM) => errorM <= limitM).length / errorsM.length;
 
-function expectFaithful(points: Point[], seed: number, horizontalM: number) {
+function expectFaithful(points: Point[], seed: number, horizontalM: number, correlationS = 60) {
   const course = courseOf(points);
-  const steps = follow(course, withNoise(walk(points), seed, { horizontalM }));
+  const steps = follow(course, withNoise(walk(points), seed, { horizontalM, correlationS }));
   const truthM = (second: number) => Math.max(0, course.lengthM - second * SPEED_MPS);
   const errorsM = steps.map((step, second) => Math.abs(step.remainingM - truthM(second)));
   const arrival = steps.findIndex((step) => step.status === 'arrived');
@@ -56,6 +56,16 @@ test.each([
   ['in Svalbard', { lat: 79, lon: 12 }],
 ])('a loop %s is followed like any other', (_, origin) => {
   expectFaithful(lineThrough(SHAPES['two laps'], 100, origin), 5, 3);
+});
+
+test('drift as wide as the gap between two switchbacks does not turn the user round', () => {
+  for (const seed of [5000, 5016, 5180, 5312, 5389])
+    expectFaithful(lineThrough(SHAPES.switchbacks), seed, 4.5);
+});
+
+test('jitter with no memory does not cost a lap', () => {
+  for (let seed = 0; seed < 5; seed++)
+    expectFaithful(lineThrough(SHAPES['two laps of a stadium']), seed, 4.5, 0.1);
 });
 
 test('repeated points change nothing', () => {

@@ -8,7 +8,7 @@ import { isWeak, offTrackLimitM } from './rules';
 /**
  * Where a line passes the same ground twice, the nearest point says little. So a few guesses at the
  * user's place are carried from fix to fix, each with the cost of the story that leads to it:
- * straying from the line, skipping part of it and walking it backwards all cost, and a metre walked
+ * straying from the line, skipping part of it, turning round and going backwards all cost, and a metre walked
  * forwards earns one unit. The cheapest guess is shown.
  */
 export interface Guess {
@@ -17,6 +17,7 @@ export interface Guess {
   cost: number;
   /** How far this story has lately gone backwards. */
   backedM: number;
+  isRetreating: boolean;
 }
 
 export interface Placing {
@@ -39,7 +40,7 @@ const ALONGSIDE_M = 200;
 /** After a longer step, or this far backwards, the old place is only a hint. */
 const LONG_STEP_M = 100;
 const LONG_RETREAT_M = 330;
-const HABIT_M = 60;
+const RETREAT_M = 60;
 const LEAD_IN_M = 150;
 /** Guesses move on only after this much movement, so standing and the fix rate prove nothing. */
 const STRIDE_M = 4;
@@ -60,6 +61,12 @@ function offsetCost(offsetM: number, fix: Fix): number {
 const doubtCost = (skippedM: number) => 25 * Math.log1p(skippedM / 50);
 const skipCost = (skippedM: number) => Math.min(400, 0.4 * skippedM) + doubtCost(skippedM);
 
+/**
+ * Turning round is rarer than GPS drift, which alone would send the user back down the switchback
+ * below. It is paid back on going forwards again, so that jitter cannot pile it up.
+ */
+const turnCost = (backedM: number) => Math.min(120, Math.max(0, 8 * (backedM - 10)));
+
 function firstGuesses(course: Course, passes: Pass[], fix: Fix): Guess[] {
   const leadInM = course.isLoop ? Math.min(LEAD_IN_M, course.lengthM / 4) : -1;
   return passes.map((pass) => {
@@ -68,31 +75,36 @@ function firstGuesses(course: Course, passes: Pass[], fix: Fix): Guess[] {
     const cost =
       doubtCost(Math.max(0, alongM)) * FIRST_DOUBT_SHARE +
       offsetCost(pass.offsetM, fix) * 2 * STRIDE_M;
-    return { alongM, cost, backedM: 0 };
+    return { alongM, cost, backedM: 0, isRetreating: false };
   });
+}
+
+/** The story of `from`, one step on. `movedM` is how far the fix itself moved. */
+function stepTo(from: Guess, alongM: number, movedM: number, isSure: boolean): Guess {
+  const stepM = alongM - from.alongM;
+  const walkedM = Math.max(-movedM, Math.min(movedM, stepM));
+  // People skip ahead far more often than back.
+  const skippedM = stepM > 0 ? stepM - walkedM : 3 * (walkedM - stepM);
+  const isUnbroken = Math.abs(stepM) < movedM + WINDOW_BEHIND_M && movedM <= LONG_STEP_M;
+  const backedM = isUnbroken ? Math.max(0, from.backedM - (stepM > 0 ? 3 * stepM : stepM)) : 0;
+  // Once a retreat is beyond doubt, going on with it is free and ending it refunds nothing.
+  const leastEarned = isSure && from.isRetreating ? 0 : -MAX_EVIDENCE_M;
+  const cost =
+    from.cost +
+    (isSure ? skipCost(skippedM) : doubtCost(skippedM)) +
+    (isUnbroken && !from.isRetreating ? turnCost(backedM) - turnCost(from.backedM) : 0) -
+    Math.max(leastEarned, Math.min(MAX_EVIDENCE_M, walkedM));
+  return { alongM, cost, backedM, isRetreating: backedM > (from.isRetreating ? 0 : RETREAT_M) };
 }
 
 function nextGuesses(guesses: Guess[], passes: Pass[], fix: Fix, movedM: number, isSure: boolean) {
   const evidenceM = Math.min(movedM, MAX_EVIDENCE_M);
   return passes.map(({ alongM, offsetM }) => {
-    const best = { alongM, cost: Infinity, backedM: 0 };
-    for (let rank = 0; rank < guesses.length; rank++) {
-      const from = guesses[rank]!;
-      const stepM = alongM - from.alongM;
-      const walkedM = stepM > movedM ? movedM : stepM < -movedM ? -movedM : stepM;
-      // People skip ahead far more often than back.
-      const skippedM = stepM > 0 ? stepM - walkedM : 3 * (walkedM - stepM);
-      // Someone who has been walking back is likely to go on doing so.
-      const maxBackCost = isSure && from.backedM > HABIT_M ? 0 : evidenceM;
-      const cost =
-        from.cost +
-        (skippedM === 0 ? 0 : isSure ? skipCost(skippedM) : doubtCost(skippedM)) -
-        Math.max(-maxBackCost, Math.min(evidenceM, walkedM)) +
-        (rank === 0 ? 0 : RIVAL_COST * evidenceM);
-      if (cost >= best.cost) continue;
-      best.cost = cost;
-      const isUnbroken = Math.abs(stepM) < movedM + WINDOW_BEHIND_M && movedM <= LONG_STEP_M;
-      best.backedM = isUnbroken ? Math.max(0, from.backedM - (stepM > 0 ? 3 * stepM : stepM)) : 0;
+    let best = stepTo(guesses[0]!, alongM, movedM, isSure);
+    for (let rank = 1; rank < guesses.length; rank++) {
+      const rival = stepTo(guesses[rank]!, alongM, movedM, isSure);
+      rival.cost += RIVAL_COST * evidenceM;
+      if (rival.cost < best.cost) best = rival;
     }
     best.cost += offsetCost(offsetM, fix) * Math.max(evidenceM, STRIDE_M);
     return best;
@@ -187,5 +199,5 @@ export function reversePlacing(course: Course, { guesses: [guess], anchor }: Pla
   if (!guess) return UNPLACED;
   const hasNotSetOut = course.isLoop && guess.alongM < Math.min(LEAD_IN_M, course.lengthM / 4);
   const alongM = (hasNotSetOut ? 0 : course.lengthM) - guess.alongM;
-  return { guesses: [{ alongM, cost: 0, backedM: 0 }], anchor };
+  return { guesses: [{ alongM, cost: 0, backedM: 0, isRetreating: false }], anchor };
 }

@@ -161,13 +161,13 @@ export const WAY_STYLES = {
   },
   track: trail('Track', 12, { color: '#85633A', width: 1.7, dash: [9, 2.5] }),
   path: trail('Path, not graded', 12, { color: '#5A5048', width: 1.15, dash: [3.5, 2] }),
-  easyPath: trail('Easy path (T1)', 12, { color: '#43302A', width: 1.35 }),
-  mountainPath: trail('Mountain path (T2–T3)', 12, {
+  easyPath: trail('T1 easy path', 12, { color: '#43302A', width: 1.35 }),
+  mountainPath: trail('T2–T3 mountain path', 12, {
     color: '#43302A',
     width: 1.6,
     dash: [6, 2.5],
   }),
-  alpinePath: trail('Alpine route (T4–T6)', 12, {
+  alpinePath: trail('T4–T6 alpine route', 12, {
     color: '#6A2C7E',
     width: 2.1,
     dash: [0.1, 3.8],

@@ -1,15 +1,9 @@
 // The entry of a child process. It draws one block for each message from RenderPool.
 import { mkdtempSync, rmSync } from 'node:fs';
-import { getPriority, setPriority, tmpdir } from 'node:os';
+import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import type { RenderJob, RenderReply } from './block';
 import { BlockPainter } from './render/BlockPainter';
-
-const NICENESS = 4;
-const LOWEST_PRIORITY = 19;
-
-// Where cores are short, the server's other requests go first.
-setPriority(Math.min(LOWEST_PRIORITY, getPriority() + NICENESS));
 
 const symbolFolder = mkdtempSync(join(tmpdir(), 'outdoor-symbols-'));
 process.on('exit', () => rmSync(symbolFolder, { recursive: true, force: true }));

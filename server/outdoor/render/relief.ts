@@ -1,6 +1,6 @@
 import tinycolor from 'tinycolor2';
 import { OUTDOOR_COLORS } from '@/config/outdoorStyle';
-import { BLOCK_IMAGE_PX, PIXEL_RATIO } from '@/server/outdoor/block';
+import { PIXEL_RATIO } from '@/server/outdoor/block';
 import { MARGIN_NODES, type HeightGrid } from './heights';
 
 /** Every fifth contour is an index line. */
@@ -69,11 +69,12 @@ function shade(pixels: Int32Array, grid: HeightGrid, zoom: number) {
   const { size } = grid;
   const shadow = shadows(grid, zoom);
   const cellPx = (grid.stepPx * PIXEL_RATIO) | 0;
-  for (let y = 0; y < BLOCK_IMAGE_PX; y++) {
+  const sidePx = Math.sqrt(pixels.length) | 0;
+  for (let y = 0; y < sidePx; y++) {
     const down = ((y % cellPx) + 0.5) / cellPx;
     let node = (Math.floor(y / cellPx) + MARGIN_NODES) * size + MARGIN_NODES;
     let west = (shadow[node]! + (shadow[node + size]! - shadow[node]!) * down) | 0;
-    for (let at = y * BLOCK_IMAGE_PX, end = at + BLOCK_IMAGE_PX; at < end; at += cellPx) {
+    for (let at = y * sidePx, end = at + sidePx; at < end; at += cellPx) {
       node++;
       const east = (shadow[node]! + (shadow[node + size]! - shadow[node]!) * down) | 0;
       shadeRun(pixels, at, at + cellPx, west, ((east - west) / cellPx) | 0);
@@ -94,11 +95,12 @@ function drawContours(
 ) {
   // Heights are counted in contour intervals here.
   const levels = heights.map((heightM) => (heightM - CONTOUR_LIFT_M) / intervalM);
-  const cellPx = stepPx * PIXEL_RATIO;
-  for (let y = 0; y < BLOCK_IMAGE_PX; y++) {
+  const cellPx = (stepPx * PIXEL_RATIO) | 0;
+  const sidePx = Math.sqrt(bytes.length / 4) | 0;
+  for (let y = 0; y < sidePx; y++) {
     const down = ((y % cellPx) + 0.5) / cellPx;
     let node = (Math.floor(y / cellPx) + MARGIN_NODES) * size + MARGIN_NODES;
-    for (let left = 0; left < BLOCK_IMAGE_PX; left += cellPx, node++) {
+    for (let left = 0; left < sidePx; left += cellPx, node++) {
       const westRise = levels[node + size]! - levels[node]!;
       const eastRise = levels[node + size + 1]! - levels[node + 1]!;
       const west = levels[node]! + westRise * down;
@@ -121,7 +123,7 @@ function drawContours(
         if (strength <= 0) continue;
         const stridePx = (change / cellPx) * spacingPx;
         let offsetPx = (west - level) * spacingPx + stridePx / 2;
-        const start = (y * BLOCK_IMAGE_PX + left) * 4;
+        const start = (y * sidePx + left) * 4;
         for (let at = start; at < start + cellPx * 4; at += 4, offsetPx += stridePx) {
           const cover = edgePx - Math.abs(offsetPx);
           if (cover <= 0) continue;

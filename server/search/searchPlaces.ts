@@ -15,8 +15,9 @@ const CORRECTIONS_MAX = 5;
 /** Words that begin alike are examined for the typos that `oneTypoFrom` does not produce. */
 const SHARED_START_CHARS = 4;
 // These bound the work of one query, however many names there are.
-const ROWS_PER_RANGE = 400;
-const WORDS_PER_RANGE = 400;
+const ROWS_READ_PER_RANGE = 2000;
+const MATCHES_PER_RANGE = 250;
+const WORDS_PER_RANGE = 200;
 const CANDIDATES_PER_RANGE = 30;
 
 /** The beginnings, any of which a name must have at one of its words, and how common they are. */
@@ -29,7 +30,7 @@ const startsWith = (column: string, prefix: RawBuilder<unknown>) =>
   sql`${sql.ref(column)} >= ${prefix} and ${sql.ref(column)} < ${prefix} || chr(1114111)`;
 
 function roughScore(near: LatLon | undefined) {
-  const standing = sql`${IMPORTANCE_WEIGHT}::float8 * importance - length(words) * 0.005`;
+  const standing = sql`${IMPORTANCE_WEIGHT}::float8 * importance - length(words) * 0.005::float8`;
   if (!near) return standing;
   const lonScale = Math.cos(near.lat * RADIANS_PER_DEGREE);
   const lonGap = sql`(180 - abs(180 - abs(lon - ${near.lon}))) * ${lonScale}`;
@@ -46,17 +47,22 @@ async function findCandidates(
   near: LatLon | undefined,
 ) {
   const patterns = wanted.map(({ prefixes }) => `(^| )(${prefixes.join('|')})`);
-  const bestOfEach = (column: 'tier' | 'cell', values: number[]) => sql`
-    select found.* from unnest(${starts}::text[]) start, unnest(${values}::int[]) scope, lateral (
+  const bestOfEach = (start: string, column: 'tier' | 'cell', values: number[]) => sql`
+    select found.* from unnest(${values}::int[]) scope, lateral (
       select name, kind, lat, lon, ele, words, importance from (
-        select * from place_terms
-        where ${sql.ref(column)} = scope and ${startsWith('term', sql`start`)}
-          and words ~ all (${patterns}::text[])
-        order by term limit ${sql.lit(ROWS_PER_RANGE)}
+        select * from (
+          select * from place_terms
+          where ${sql.ref(column)} = scope and ${startsWith('term', sql`${start}::text`)}
+          order by term limit ${sql.lit(ROWS_READ_PER_RANGE)}
+        ) starting where words ~ all (${patterns}::text[]) limit ${sql.lit(MATCHES_PER_RANGE)}
       ) matching order by ${roughScore(near)} desc limit ${sql.lit(CANDIDATES_PER_RANGE)}
     ) found`;
-  const nearby = near ? sql`union ${bestOfEach('cell', cellsAround(near))}` : sql``;
-  return (await sql<Candidate>`${bestOfEach('tier', TIERS)} ${nearby}`.execute(db)).rows;
+  // One query for them all would look costly enough for PostgreSQL to stop and compile it.
+  const replies = starts.map((start) => {
+    const nearby = near ? sql`union ${bestOfEach(start, 'cell', cellsAround(near))}` : sql``;
+    return sql<Candidate>`${bestOfEach(start, 'tier', TIERS)} ${nearby}`.execute(db);
+  });
+  return (await Promise.all(replies)).flatMap(({ rows }) => rows);
 }
 
 async function countUses(db: Db, typedWords: string[]): Promise<Wanted[]> {
@@ -118,7 +124,11 @@ export async function searchPlaces(db: Db, query: string, near?: LatLon): Promis
     findCandidates(db, phrases, [], near),
     countUses(db, [...new Set(typedWords)]),
   ]);
-  if (typedWords.length > 1) candidates.push(...(await findAllWords(db, wanted, near)));
+  // Where every word is common and the phrase fills the list, other word orders add only cost.
+  const isSwamped =
+    candidates.length >= RESULTS_MAX && wanted.every(({ uses }) => uses > ROWS_READ_PER_RANGE);
+  if (typedWords.length > 1 && !isSwamped)
+    candidates.push(...(await findAllWords(db, wanted, near)));
 
   const places = rank(candidates, typedWords, near, RESULTS_MAX);
   if (places.length >= ENOUGH_RESULTS) return places;

@@ -57,6 +57,7 @@ async function findShape(router: Router, request: SnapRequest): Promise<string> 
       ...PROFILES[request.activity],
       locations: [request.from, request.to],
       directions_type: 'none',
+      filters: { action: 'include', attributes: ['shape'] },
     });
     return trip.legs[0]!.shape;
   } catch (error) {
@@ -90,6 +91,7 @@ export async function snapLeg(
       ...PROFILES[request.activity],
       encoded_polyline: shape,
       shape_match: 'walk_or_snap',
+      directions_type: 'none',
       filters: TRACED,
     });
   };

@@ -7,9 +7,10 @@ import { newId } from '@/platform/ids';
 import { database } from '@/services/database/database';
 import { fetchElevations, fetchTrailLeg } from '@/services/geo/GeoService';
 import { loadRecord, saveRecords } from '@/services/library/LibraryService';
-import { notifyFailure } from '@/stores/feedbackStore';
+import { notify, notifyFailure } from '@/stores/feedbackStore';
 import { useSettingsStore } from '@/stores/settingsStore';
 import type { Route } from '@/types/records';
+import { countText } from '@/utils/display';
 import { loadDraft, storeDraft, type RouteDraft } from './RouteDrafts';
 import { RoutePlanner, type AskServer, type PlannerState } from './RoutePlanner';
 
@@ -56,7 +57,10 @@ export class RouteEditing {
     const { original } = this;
     // Deleted or signed out meanwhile, the route is saved afresh, so that the work is not lost.
     const current = original && (await loadRecord('route', original.id));
-    const isUntouched = plan === this.savedPlan && plan.legs.every(({ kept }) => kept);
+    const savedLegs = this.savedPlan.legs;
+    const isUntouched =
+      plan.legs.length === savedLegs.length &&
+      plan.legs.every((leg, index) => leg.kept && leg === savedLegs[index]);
     const record = {
       ...(current ?? {
         id: newId(),
@@ -72,6 +76,11 @@ export class RouteEditing {
       saveRecords([{ kind: 'route', record }], (sql) => storeDraft(sql, null, original?.id)),
     );
     useSettingsStore.setState({ lastActivity: activity });
+    const straightCount = layout.legs.filter(({ state }) => state !== 'drawn').length;
+    if (straightCount > 0)
+      notify(
+        `Saved with ${countText(straightCount, 'straight leg')}. Edit the route to snap again.`,
+      );
     return record.id;
   }
 

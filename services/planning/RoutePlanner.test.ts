@@ -1,5 +1,5 @@
 import { setImmediate as tick } from 'node:timers/promises';
-import { expect, test } from 'vitest';
+import { expect, test, vi } from 'vitest';
 import { addWaypoint, clear, moveWaypoint, removeWaypoint } from '@/core/route/edits';
 import { emptyPlan, PLAN_MAX_LEGS } from '@/core/route/plan';
 import { seededRandom } from '@/e2e/support/random';
@@ -95,6 +95,16 @@ test('saving waits for the legs, four of which are asked for at a time', async (
   const settled = planner.settled();
   await answerAll();
   expect((await settled).layout.line.points).toHaveLength(13);
+});
+
+test('a server that never answers does not hold a save up', async () => {
+  vi.useFakeTimers();
+  const { planner, draw } = setUp();
+  draw(1, 2);
+  const settled = planner.settled();
+  vi.runAllTimers();
+  vi.useRealTimers();
+  expect((await settled).layout.legs).toMatchObject([{ state: 'waiting' }]);
 });
 
 test('a leg past the limit is refused', () => {

@@ -7,6 +7,8 @@ import { messageOf } from '@/utils/errors';
 
 const UNDO_STEPS = 200;
 const QUESTIONS_AT_ONCE = 4;
+/** One bar of signal counts as online, and must not hold up a save for minutes. */
+const SETTLING_PATIENCE_MS = 10_000;
 
 export interface PlannerState {
   plan: Plan;
@@ -81,17 +83,19 @@ export class RoutePlanner {
     this.show({ canRetry: false });
   }
 
-  /** Resolves once every question has been answered or has failed. */
-  async settled(): Promise<PlannerState> {
-    while (this.store.getState().layout.questions.length > 0) {
-      await new Promise<void>((resolve) => {
-        const unsubscribe = this.store.subscribe(() => {
-          unsubscribe();
-          resolve();
-        });
-      });
-    }
-    return this.store.getState();
+  /** Resolves once every question has been answered or has failed, or the wait has grown long. */
+  settled(): Promise<PlannerState> {
+    return new Promise((resolve) => {
+      const finish = () => {
+        clearTimeout(patience);
+        unsubscribe();
+        resolve(this.store.getState());
+      };
+      const check = ({ layout }: PlannerState) => layout.questions.length === 0 && finish();
+      const patience = setTimeout(finish, SETTLING_PATIENCE_MS);
+      const unsubscribe = this.store.subscribe(check);
+      check(this.store.getState());
+    });
   }
 
   private show(change: Partial<PlannerState>): void {

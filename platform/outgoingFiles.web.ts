@@ -2,8 +2,8 @@ import type { OutgoingFile } from '@/types/files';
 
 const DOWNLOAD_START_MS = 60_000;
 
-const browserFile = ({ name, mimeType, text }: OutgoingFile) =>
-  new File([text], name, { type: mimeType });
+const browserFile = ({ name, mimeType, bytes }: OutgoingFile) =>
+  new File([bytes], name, { type: mimeType });
 
 export async function saveFile(file: OutgoingFile): Promise<void> {
   const link = document.createElement('a');

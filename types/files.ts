@@ -16,5 +16,5 @@ export interface IncomingFileListener {
 export interface OutgoingFile {
   name: string;
   mimeType: string;
-  text: string;
+  bytes: Uint8Array<ArrayBuffer>;
 }

@@ -3,13 +3,14 @@ import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { ACTIVITIES } from '@/config/choices';
 import { wrapLon } from '@/core/geo/sphere';
+import { finish } from '@/core/steps';
 import { longHikeGpx } from '@/e2e/support/gpxFiles';
 import { hasRealData, realDataPath } from '@/e2e/support/realData';
 import { readGpx } from './readGpx';
-import { writeGpx } from './writeGpx';
+import { writeGpx, writeGpxBytes } from './writeGpx';
 import { nameFrom } from './xmlText';
 
-const roundTrip = (line) => readGpx(Buffer.from(writeGpx(line))).line;
+const roundTrip = (line) => readGpx(finish(writeGpxBytes(line))).line;
 
 const AWKWARD = {
   name: "Col <d'Izoard> & lac",

@@ -1,7 +1,7 @@
 import { XMLBuilder } from 'fast-xml-parser';
 import type { Activity } from '@/config/choices';
 import { segmentsOf } from '@/core/geo/line';
-import { finish, type Steps } from '@/core/steps';
+import type { Steps } from '@/core/steps';
 import type { Line } from '@/types/geo';
 import type { RoutePoint } from '@/types/records';
 import { ACTIVITY_TYPES } from './vocabulary';
@@ -41,7 +41,7 @@ function pointXml({ lat, lon, ele, t }: RoutePoint): string {
 }
 
 /** GPX 1.1. Routes are written as tracks too, since only a track can have segments. */
-export function* writeGpxInSteps(line: NamedLine): Steps<string> {
+function* documentParts(line: NamedLine): Generator<string> {
   const name = xmlSafe(line.name);
   const startTime = line.points.find((point) => point.t)?.t;
   const outline: string = builder.build({
@@ -56,21 +56,37 @@ export function* writeGpxInSteps(line: NamedLine): Steps<string> {
   });
   const [head, tail] = outline.split(EMPTY_SEGMENT);
 
-  const parts = [head];
-  let written = 0;
+  yield head!;
   for (const segment of segmentsOf(line)) {
-    parts.push('<trkseg>\n');
+    yield '<trkseg>\n';
     for (let start = 0; start < segment.length; start += STEP_POINTS) {
-      const points = segment.slice(start, start + STEP_POINTS);
-      parts.push(points.map(pointXml).join(''));
-      written += points.length;
-      yield written / line.points.length;
+      yield segment
+        .slice(start, start + STEP_POINTS)
+        .map(pointXml)
+        .join('');
     }
-    parts.push('</trkseg>');
+    yield '</trkseg>';
   }
-  return parts.join('') + tail;
+  yield tail!;
 }
 
 export function writeGpx(line: NamedLine): string {
-  return finish(writeGpxInSteps(line));
+  return [...documentParts(line)].join('');
+}
+
+/** The same document as UTF-8, encoded part by part: megabytes at once would hold the screen. */
+export function* writeGpxBytes(line: NamedLine): Steps<Uint8Array<ArrayBuffer>> {
+  const encoder = new TextEncoder();
+  const parts: Uint8Array[] = [];
+  for (const part of documentParts(line)) {
+    parts.push(encoder.encode(part));
+    yield Math.min(1, (parts.length * STEP_POINTS) / line.points.length);
+  }
+  const bytes = new Uint8Array(parts.reduce((size, part) => size + part.length, 0));
+  let offset = 0;
+  for (const part of parts) {
+    bytes.set(part, offset);
+    offset += part.length;
+  }
+  return bytes;
 }

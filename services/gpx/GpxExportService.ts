@@ -1,6 +1,6 @@
 import { lineOf } from '@/core/geo/line';
 import { gpxFileName } from '@/core/gpx/fileNames';
-import { writeGpxInSteps } from '@/core/gpx/writeGpx';
+import { writeGpxBytes } from '@/core/gpx/writeGpx';
 import { saveFile, shareFile } from '@/platform/outgoingFiles';
 import { requireFeature } from '@/services/account/GateService';
 import { letScreenDraw, runPaced } from '@/services/pacing';
@@ -15,13 +15,13 @@ export async function deliverGpx(record: Route | Track, delivery: Delivery): Pro
   if (!requireFeature(delivery)) return;
   const { name, activity } = record;
   try {
-    const text = await runPaced(writeGpxInSteps({ name, activity, ...lineOf(record) }));
+    const bytes = await runPaced(writeGpxBytes({ name, activity, ...lineOf(record) }));
     await letScreenDraw();
-    const file = { name: gpxFileName(name), mimeType: 'application/gpx+xml', text };
+    const file = { name: gpxFileName(name), mimeType: 'application/gpx+xml', bytes };
     if (delivery === 'share') return await shareFile(file);
     await saveFile(file);
     await letScreenDraw();
-    await queueGpxUpload(file.name, text).catch((error) =>
+    await queueGpxUpload(file.name, bytes).catch((error) =>
       notifyFailure('Exported, but no copy was kept for your account.', error),
     );
   } catch (error) {

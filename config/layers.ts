@@ -55,7 +55,7 @@ const usgs = (id: string, title: string, service: string) => ({
     box(-160.29, 18.87, -154.74, 22.25),
     box(-68.03, 17.62, -64.54, 18.54),
   ],
-  coverageNote: 'All 50 states, Puerto Rico and the Virgin Islands',
+  coverageNote: 'All 50 states and Puerto Rico',
   offlineAllowed: true,
 });
 
@@ -88,7 +88,7 @@ const french = (id: string, title: string) => ({
   minZoom: 0,
   attribution: '© IGN',
   coverage: FRANCE,
-  coverageNote: 'Mainland, Corsica and overseas departments',
+  coverageNote: 'France and overseas',
 });
 
 const frenchOpen = (id: string, title: string, layer: string, format: string) => ({

@@ -26,8 +26,8 @@ const TABS = [
 ] as const;
 
 const ADDON_NOTES: Record<Catalogue['frenchAddon'], string> = {
-  licensed: 'French add-on',
-  samples: 'French add-on, sample tiles on this server',
+  licensed: 'Add-on',
+  samples: 'Add-on, sample tiles only',
   unavailable: 'Not offered by this server',
 };
 

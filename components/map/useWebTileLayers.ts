@@ -6,8 +6,8 @@ import { watchTileArrivals } from '@/services/tiles/TileViewService';
 import { useLayerStore } from '@/stores/layerStore';
 import { GRID_TILE_BASE64 } from '@/style/gridTile';
 import type { MapViewport } from '@/types/geo';
-import type { MapLayer, TileAddress } from '@/types/layers';
-import { storedTilesUrl } from './webTileProtocol';
+import type { LayerTile, MapLayer } from '@/types/layers';
+import { hasStandIn, storedTilesUrl } from './webTileProtocol';
 
 /** From the bottom up, beneath every other layer of the map. */
 const SLOTS = ['grid', 'base', 'overlay'] as const;
@@ -56,13 +56,13 @@ function useRasterLayer(
     const paint = { 'raster-opacity': currentOpacity(), 'raster-fade-duration': 0 };
     map.addLayer({ id: slot, type: 'raster', source: slot, paint }, layerAbove(map, slot));
 
-    let arrived: TileAddress[] = [];
+    let arrived: LayerTile[] = [];
     let timer: ReturnType<typeof setTimeout> | undefined;
     const stopWatching = watchTileArrivals((tile) => {
       if (tile.layerId !== layer.id) return;
       arrived.push(tile);
       timer ??= setTimeout(() => {
-        map.refreshTiles(slot, arrived);
+        map.refreshTiles(slot, arrived.filter(hasStandIn));
         [arrived, timer] = [[], undefined];
       }, REFRESH_MS);
     });

@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 import { Platform } from 'react-native';
 import { MapStage } from '@/components/map/MapStage';
-import { centerOf } from '@/core/geo/bounds';
+import { centerOf, widthDeg, wrapBounds } from '@/core/geo/bounds';
 import { rectangleOutline } from '@/core/tiles/outline';
 import { useRectangle } from '@/hooks/useRectangle';
 import { useRegionForm } from '@/hooks/useRegionForm';
@@ -18,6 +18,13 @@ const HINT = Platform.select({
 
 const nameAt = ({ lat, lon }: LatLon) =>
   `${Math.abs(lat).toFixed(2)}° ${lat < 0 ? 'S' : 'N'}, ${Math.abs(lon).toFixed(2)}° ${lon < 0 ? 'W' : 'E'}`;
+
+/** Leaves the corners clear of the map's buttons, and room to drag them outwards. */
+function withMargin(bounds: Bounds): Bounds {
+  const { s, w, n } = bounds;
+  const [width, height] = [widthDeg(bounds), n - s];
+  return wrapBounds({ s: s - height / 6, w: w - width / 5, n: n + height / 6, e: w + width * 1.2 });
+}
 
 interface RectangleEditorProps {
   initial: Bounds;
@@ -36,7 +43,7 @@ export function RectangleEditor({ initial }: RectangleEditorProps) {
   );
   return (
     <MapStage
-      initialTarget={{ bounds: initial }}
+      initialTarget={{ bounds: withMargin(initial) }}
       lines={useRegionOutlines()}
       areas={areas}
       pins={pins}

@@ -24,7 +24,7 @@ const DETAILS = [
   [16, 'every detail'],
   [14, 'paths'],
   [12, 'valleys'],
-  [9, 'ranges'],
+  [8, 'mountain ranges'],
   [0, 'countries'],
 ] as const;
 

@@ -1,11 +1,12 @@
 import { readFileSync } from 'node:fs';
 import fc from 'fast-check';
-import { describe, expect, test } from 'vitest';
+import { describe, expect, test, vi } from 'vitest';
 import { hasRealData, realDataPath } from '@/e2e/support/realData';
 import { plainPng } from '@/e2e/support/tileServer';
 import { GRID_TILE_BASE64 } from '@/style/gridTile';
 import { freshLifeMs, retryAfterMs } from './cacheHeaders';
 import { wholeImageType } from './images';
+import { requestTile } from './requestTile';
 
 // Start, a comment that holds an end marker as a thumbnail would, a scan, and the end.
 const JPEG = Buffer.from('ffd8fffe0006ffd8ffd9ffda0008010100003f00d2cf20ff0011223344ffd9', 'hex');
@@ -70,4 +71,22 @@ describe('cache headers', () => {
   ])('Retry-After: %s waits %i minutes', (value, minutes) => {
     expect(retryAfterMs(new Headers({ 'retry-after': value }), NOW)).toBe(minutes * MINUTE_MS);
   });
+});
+
+test('a request ends at its deadline even if the read of its body never does, as on Android', async () => {
+  vi.useFakeTimers();
+  const stalled = {
+    status: 200,
+    headers: new Headers(),
+    arrayBuffer: () => new Promise<never>(() => {}),
+  };
+  const reply = requestTile(async () => stalled, {
+    url: '',
+    headers: {},
+    noTileStatuses: [],
+    nowMs: 0,
+  });
+  await vi.advanceTimersByTimeAsync(20_000);
+  vi.useRealTimers();
+  expect(await reply).toMatchObject({ kind: 'failed', detail: 'a reply that broke off' });
 });

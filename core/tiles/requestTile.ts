@@ -41,10 +41,20 @@ interface TileRequest {
 export async function requestTile(fetch: Fetch, request: TileRequest): Promise<TileReply> {
   const { url, noTileStatuses, nowMs } = request;
   const stop = new AbortController();
-  const timer = setTimeout(() => stop.abort(), DEADLINE_MS);
+  let timer: ReturnType<typeof setTimeout> | undefined;
+  // Aborting is not enough: on Android, Expo never settles the read of a body that broke off.
+  const deadline = new Promise<never>((_, reject) => {
+    timer = setTimeout(() => {
+      reject(new Error('No answer in time.'));
+      stop.abort();
+    }, DEADLINE_MS);
+  });
   let hasAnswered = false;
   try {
-    const response = await fetch(url, { headers: request.headers, signal: stop.signal });
+    const response = await Promise.race([
+      fetch(url, { headers: request.headers, signal: stop.signal }),
+      deadline,
+    ]);
     const { status, headers } = response;
     hasAnswered = true;
     if (Number(headers.get('content-length')) > TILE_MAX_BYTES) {
@@ -52,7 +62,7 @@ export async function requestTile(fetch: Fetch, request: TileRequest): Promise<T
       return failure('broken', 'a file too large for a tile');
     }
     // Read whatever the status, so that the connection can be used again.
-    const image = new Uint8Array(await response.arrayBuffer());
+    const image = new Uint8Array(await Promise.race([response.arrayBuffer(), deadline]));
     const lifeMs = freshLifeMs(headers, nowMs);
     if (status === 304) return { kind: 'unchanged', lifeMs };
     if (noTileStatuses.includes(status)) return { kind: 'empty', lifeMs };

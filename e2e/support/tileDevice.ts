@@ -113,7 +113,7 @@ export function tileDevice({ layers, cacheMaxBytes, ...options }: DeviceOptions)
       queue,
       region,
       view: (tile: TileAddress, layer = layers[0]) =>
-        fetcher.obtain(layer, tile, { isUrgent: true, isWanted: () => true }),
+        fetcher.obtain(layer, tile, { isUrgent: true, isWanted: () => true }).outcome,
       add(id: string, bounds: Bounds, minZoom: number, maxZoom: number, expectedBytes = 0) {
         const overlay = layers.find((layer) => layer.isOverlay);
         const plan = planRegion({ bounds }, layers[0], overlay, { minZoom, maxZoom });

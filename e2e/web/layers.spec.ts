@@ -199,6 +199,7 @@ test('the second of two overlapping regions is still complete after all that can
   await app.tap('Pause Third');
   await app.screenshot('offline-regions-paused');
   await app.tap('Resume Third');
+  await app.see('Pause Third');
   await page.reload();
   tiles.intercept(null);
   await app.see('Check and repair Third');

@@ -18,7 +18,7 @@ import {
 } from './regionRows';
 
 /** Enough to keep the requests going while earlier tiles are being written. */
-const TILES_UNDER_WAY = 48;
+const TILES_UNDER_WAY = 100;
 const FAILURES_THAT_END_A_PASS = 16;
 const FRUITLESS_PASSES = 3;
 const SPACE_CHECK_TILES = 200;
@@ -116,7 +116,7 @@ export class RegionDownload {
         underWay++;
         void this.tools.fetcher
           .obtain(layer, tile, { isUrgent: false, isWanted })
-          .then((outcome) => {
+          .outcome.then((outcome) => {
             underWay--;
             this.take(outcome, isNew);
             this.wake();

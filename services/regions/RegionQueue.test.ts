@@ -50,7 +50,7 @@ test('the second of two overlapping regions survives all that can happen to the 
   expect(provider.asked.sort()).toEqual([...new Set([...keysOf(WEST), ...keysOf(EAST)])].sort());
 
   device.clockOffsetMs = 90 * DAY_MS;
-  for (let x = 0; x < 60; x++) await app.view({ z: 12, x, y: 0 });
+  await Promise.all([...Array(60).keys()].map((x) => app.view({ z: 12, x, y: 0 })));
   expect(await app.store.cacheBytes()).toBe(20 * IMAGE.length);
   await app.store.clearCache();
   expect(await app.store.cacheBytes()).toBe(0);
@@ -227,7 +227,7 @@ describe('a download', () => {
     async (freeBytes, message) => {
       const { provider, device, app } = await start();
       provider.statusOf = () => (
-        provider.asked.length === 100 && (device.freeBytes = freeBytes),
+        provider.asked.length === 150 && (device.freeBytes = freeBytes),
         200
       );
       await app.add('north', NORTH, 10, 14);

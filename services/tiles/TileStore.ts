@@ -6,10 +6,8 @@ import type { LayerTotal } from '@/core/tiles/regionPlan';
 import type { QueuedDatabase } from '@/services/database/QueuedDatabase';
 import type { LayerTile, TileFiles } from '@/types/layers';
 import type { Sql } from '@/types/sql';
+import { Gatherer } from './Gatherer';
 import {
-  AMONG_ADDRESSES,
-  asAddresses,
-  columnsHolding,
   deleteTiles,
   markInFlux,
   markSettled,
@@ -17,22 +15,21 @@ import {
   selectTiles,
   TILE_ADDRESS,
   type TileRow,
+  type TileTouch,
+  touchTiles,
   upsertTiles,
 } from './tileRows';
 
 /** Small, since the recorder writes to the same database and files are deleted synchronously. */
 const EVICTION_BATCH = 100;
-/** Writes that nobody is looking at wait this long to share one transaction. */
-const GATHER_MS = 60;
+const GATHER_MS = 150;
 const LAST_USED_STEP_MS = 60_000;
 /** Android enlarges a tile by at most this many levels. */
 const REGION_ENLARGE_MAX_LEVELS = 8;
 
-interface Batch {
-  saves: { row: NewTileRow; image: Uint8Array | null }[];
-  used: LayerTile[];
-  written: Promise<void>;
-  writeNow: () => void;
+interface TileSave {
+  row: NewTileRow;
+  image: Uint8Array | null;
 }
 
 interface TileStoreOptions {
@@ -46,7 +43,17 @@ interface TileStoreOptions {
 export class TileStore {
   /** One change of files at a time, or an eviction could delete a file that was just written. */
   private readonly changes = new PQueue({ concurrency: 1 });
-  private batch: Batch | null = null;
+  private readonly lookUps = new Gatherer(0, async (tiles: LayerTile[]) => {
+    return new Map((await this.lookUp(tiles)).map((row) => [tileKey(row), row]));
+  });
+  private readonly saves = new Gatherer(GATHER_MS, (saves: TileSave[]) =>
+    this.changes.add(() => this.write(saves)),
+  );
+  private readonly touches = new Gatherer(GATHER_MS, (touches: TileTouch[]) =>
+    touchTiles(this.options.database, touches, this.options.now()),
+  );
+  /** Never below the cache's real size, so that the real one is read only near the cap. */
+  private cacheBytesAtMost = Infinity;
   /** Called once tiles of a region have been found missing or damaged. */
   onPinnedLost = () => {};
 
@@ -58,10 +65,10 @@ export class TileStore {
 
   /** The tile's row, unless its image has gone from under it. */
   async find(tile: LayerTile): Promise<TileRow | undefined> {
-    const [row] = await this.lookUp([tile]);
+    const row = await this.rowOf(tile);
     if (!row || (await this.isIntact(row))) return row;
     await this.changes.add(() => this.settle([tile]));
-    return (await this.lookUp([tile]))[0];
+    return this.rowOf(tile);
   }
 
   read(tile: LayerTile): Promise<Uint8Array | null> {
@@ -74,35 +81,24 @@ export class TileStore {
       { length: Math.min(tile.z, REGION_ENLARGE_MAX_LEVELS) },
       (_, above) => ({ ...tile, ...ancestorOf(tile, tile.z - above - 1) }),
     );
-    const [standIn] = await this.options.database.all<LayerTile>(
-      `SELECT ${TILE_ADDRESS} FROM tiles WHERE ${AMONG_ADDRESSES} AND bytes > 0 AND (z >= ? OR z IN
-         (SELECT (SELECT max_zoom FROM regions WHERE id = c.region_id) FROM ${columnsHolding('tiles')}))
-       ORDER BY z DESC LIMIT 1`,
-      [asAddresses(ancestors), tile.z - ENLARGE_MAX_LEVELS],
+    const rows = await Promise.all(ancestors.map((ancestor) => this.rowOf(ancestor)));
+    return rows.find(
+      (row) => row?.bytes && (row.isRegionDepth || tile.z - row.z <= ENLARGE_MAX_LEVELS),
     );
-    return standIn;
   }
 
   /** With no image, records "no tile here". Resolves once the tile would survive a kill. */
-  save(row: NewTileRow, image: Uint8Array | null, isUrgent: boolean): Promise<void> {
-    const batch = this.openBatch();
-    batch.saves.push({ row, image });
-    if (isUrgent) batch.writeNow();
-    return batch.written;
+  save(row: NewTileRow, image: Uint8Array | null): Promise<void> {
+    return this.saves.add({ row, image });
   }
 
-  async renew({ layerId, z, x, y }: LayerTile, freshUntilMs: number): Promise<void> {
-    await this.options.database.run(
-      'UPDATE tiles SET fresh_until = ? WHERE layer_id = ? AND z = ? AND x = ? AND y = ?',
-      [freshUntilMs, layerId, z, x, y],
-    );
+  renew(tile: LayerTile, freshUntilMs: number): Promise<void> {
+    return this.touches.add({ ...tile, freshUntilMs });
   }
 
   async markUsed(row: TileRow): Promise<void> {
     if (row.isPinned || this.options.now() - row.lastUsedMs < LAST_USED_STEP_MS) return;
-    const batch = this.openBatch();
-    batch.used.push(row);
-    await batch.written;
+    await this.touches.add(row);
   }
 
   async discard(tiles: LayerTile[]): Promise<void> {
@@ -142,27 +138,15 @@ export class TileStore {
     return this.options.files.freeBytes();
   }
 
+  private async rowOf(tile: LayerTile): Promise<TileRow | undefined> {
+    return (await this.lookUps.add(tile)).get(tileKey(tile));
+  }
+
   private async isIntact(row: TileRow): Promise<boolean> {
     return row.bytes === 0 || (await this.options.files.sizeOf(row)) === row.bytes;
   }
 
-  private openBatch(): Batch {
-    if (this.batch) return this.batch;
-    let writeNow!: () => void;
-    const due = new Promise<void>((resolve) => (writeNow = resolve));
-    const timer = setTimeout(writeNow, GATHER_MS);
-    const written = due.then(() => {
-      clearTimeout(timer);
-      return this.changes.add(() => {
-        this.batch = null;
-        return this.write(batch);
-      });
-    });
-    const batch: Batch = { saves: [], used: [], written, writeNow };
-    return (this.batch = batch);
-  }
-
-  private async write({ saves, used }: Batch): Promise<void> {
+  private async write(saves: TileSave[]): Promise<void> {
     const { database, files, now, cacheMaxBytes = CACHE_MAX_BYTES } = this.options;
     const rows = saves.map(({ row }) => row);
     const images = saves.flatMap(({ row, image }) => (image ? [{ tile: row, image }] : []));
@@ -170,16 +154,12 @@ export class TileStore {
       await markInFlux(database, rows);
       await files.write(images);
     }
-    await database.transaction(async (sql) => {
-      await upsertTiles(sql, rows, now());
-      await markSettled(sql, rows);
-      if (used.length === 0) return;
-      await sql.run(`UPDATE tiles SET last_used = ? WHERE ${AMONG_ADDRESSES}`, [
-        now(),
-        asAddresses(used),
-      ]);
-    });
-    let excessBytes = (await this.cacheBytes()) - cacheMaxBytes;
+    await upsertTiles(database, rows, now());
+
+    for (const { bytes } of rows) this.cacheBytesAtMost += bytes;
+    if (this.cacheBytesAtMost <= cacheMaxBytes) return;
+    this.cacheBytesAtMost = await this.cacheBytes();
+    let excessBytes = this.cacheBytesAtMost - cacheMaxBytes;
     let evicted = 1;
     while (excessBytes > 0 && evicted > 0) {
       evicted = await this.evictOldest(Number.MAX_SAFE_INTEGER, ({ bytes }) => {

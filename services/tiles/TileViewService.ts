@@ -7,7 +7,6 @@ import type { LatLon } from '@/types/geo';
 import type { LayerTile, MapLayer, TileAddress } from '@/types/layers';
 import { isUnlocked } from './LayerService';
 import { tileFetcher, tileStore } from './tileEngine';
-import type { TileOutcome } from './TileFetcher';
 import type { TileRow } from './tileRows';
 
 /** How long a browser waits for a tile before it enlarges a stored one meanwhile. */
@@ -23,24 +22,20 @@ function mayFetch(layer: MapLayer, tile: TileAddress, stored: TileRow | undefine
 
 /** Notes that a tile is on screen, and starts to fetch it if it is missing or stale. */
 async function view(layer: MapLayer, tile: LayerTile, isWanted: () => boolean) {
-  const stored = await tileStore.find(tile);
+  const flight = tileFetcher.obtain(layer, tile, {
+    isUrgent: true,
+    isWanted: (stored) => isWanted() && mayFetch(layer, tile, stored),
+  });
+  const stored = await flight.stored;
   // Only the order of eviction depends on it, which is no reason to trouble the user.
   if (stored) tileStore.markUsed(stored).catch(() => undefined);
-  const isDue = !stored || stored.freshUntilMs <= Date.now();
-  const arrival: Promise<TileOutcome> | null =
-    isDue && mayFetch(layer, tile, stored)
-      ? tileFetcher.obtain(layer, tile, {
-          isUrgent: true,
-          isWanted: () => isWanted() && mayFetch(layer, tile, stored),
-        })
-      : null;
-  return { stored, arrival };
+  return { ...flight, stored };
 }
 
 /** For the phone's map, which reads the files itself. False if the tile is worth another try. */
 export async function storeTile(layer: MapLayer, address: TileAddress, isWanted: () => boolean) {
-  const { stored, arrival } = await view(layer, { ...address, layerId: layer.id }, isWanted);
-  return !arrival || stored !== undefined || (await arrival).kind === 'settled';
+  const { stored, outcome } = await view(layer, { ...address, layerId: layer.id }, isWanted);
+  return stored !== undefined || ['settled', 'dropped'].includes((await outcome).kind);
 }
 
 /** The level that the phone's map should enlarge when the camera is deeper than what is stored. */
@@ -66,22 +61,17 @@ export async function loadTile(
   isWanted: () => boolean,
 ): Promise<TilePicture> {
   const tile = { ...address, layerId: layer.id };
-  const { stored, arrival } = await view(layer, tile, isWanted);
-  const outcome =
-    arrival && !stored?.bytes
-      ? await Promise.race([
-          arrival,
-          new Promise<null>((end) => setTimeout(end, PATIENCE_MS, null)),
-        ])
-      : null;
-  const image = (outcome && 'image' in outcome && outcome.image) || (await tileStore.read(tile));
+  const { stored, image: arrival } = await view(layer, tile, isWanted);
+  const image = stored?.bytes
+    ? await tileStore.read(tile)
+    : await Promise.race([arrival, new Promise<null>((end) => setTimeout(end, PATIENCE_MS, null))]);
   if (image) return { image, source: tile, isProvisional: false };
 
   const standIn = await tileStore.findStandIn(tile);
   return {
     image: standIn ? await tileStore.read(standIn) : null,
     source: standIn ?? tile,
-    isProvisional: !stored && outcome?.kind !== 'settled' && reaches(layer, tileBounds(tile)),
+    isProvisional: !stored && reaches(layer, tileBounds(tile)),
   };
 }
 

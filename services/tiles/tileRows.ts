@@ -7,12 +7,11 @@ export interface TileRow extends LayerTile, TileValidators {
   lastUsedMs: number;
   freshUntilMs: number;
   isPinned: 0 | 1;
+  /** It belongs to the deepest level of a region. */
+  isRegionDepth: 0 | 1;
 }
 
 export const TILE_ADDRESS = 'layer_id AS layerId, z, x, y';
-
-export const TILE_ROW = `${TILE_ADDRESS}, bytes, etag, last_modified AS lastModified,
-  last_used AS lastUsedMs, fresh_until AS freshUntilMs, pinned AS isPinned`;
 
 /** The FROM and WHERE of the region columns, as `c`, that hold the tile of the named row. */
 export const columnsHolding = (row: string) => `region_columns c WHERE c.layer_id = ${row}.layer_id
@@ -30,17 +29,25 @@ export function tableOf(names: string): string {
 
 export const asTable = (rows: SqlValue[][]): string => JSON.stringify(rows);
 
-export const addressOf = ({ layerId, z, x, y }: LayerTile) => [layerId, z, x, y];
-export const ADDRESSES = tableOf('layer_id, z, x, y');
-export const AMONG_ADDRESSES = `(layer_id, z, x, y) IN ${ADDRESSES}`;
-export const asAddresses = (tiles: readonly LayerTile[]) => asTable(tiles.map(addressOf));
+const addressOf = ({ layerId, z, x, y }: LayerTile) => [layerId, z, x, y];
+const ADDRESSES = tableOf('layer_id, z, x, y');
+const AMONG_ADDRESSES = `(layer_id, z, x, y) IN ${ADDRESSES}`;
+const asAddresses = (tiles: readonly LayerTile[]) => asTable(tiles.map(addressOf));
 
 export function selectTiles(sql: Sql, tiles: readonly LayerTile[]): Promise<TileRow[]> {
-  return sql.all(`SELECT ${TILE_ROW} FROM tiles WHERE ${AMONG_ADDRESSES}`, [asAddresses(tiles)]);
+  return sql.all(
+    `SELECT ${TILE_ADDRESS}, bytes, etag, last_modified AS lastModified, last_used AS lastUsedMs,
+       fresh_until AS freshUntilMs, pinned AS isPinned,
+       EXISTS (SELECT 1 FROM ${columnsHolding('tiles')}
+         AND c.z = (SELECT max_zoom FROM regions WHERE id = c.region_id)) AS isRegionDepth
+     FROM tiles WHERE ${AMONG_ADDRESSES}`,
+    [asAddresses(tiles)],
+  );
 }
 
-export type NewTileRow = Omit<TileRow, 'isPinned' | 'lastUsedMs'>;
+export type NewTileRow = Omit<TileRow, 'isPinned' | 'isRegionDepth' | 'lastUsedMs'>;
 
+/** Also takes the tiles out of `tiles_in_flux`, by trigger. */
 export async function upsertTiles(sql: Sql, rows: NewTileRow[], nowMs: number): Promise<void> {
   await sql.run(
     `INSERT INTO tiles (layer_id, z, x, y, bytes, fresh_until, etag, last_modified, last_used, pinned)
@@ -60,6 +67,17 @@ export async function upsertTiles(sql: Sql, rows: NewTileRow[], nowMs: number): 
         ]),
       ),
     ],
+  );
+}
+
+export type TileTouch = LayerTile & { freshUntilMs: number };
+
+export async function touchTiles(sql: Sql, touches: TileTouch[], nowMs: number): Promise<void> {
+  await sql.run(
+    `UPDATE tiles SET last_used = ?, fresh_until = max(tiles.fresh_until, n.fresh_until)
+     FROM ${tableOf('layer_id, z, x, y, fresh_until')} n
+     WHERE (tiles.layer_id, tiles.z, tiles.x, tiles.y) = (n.layer_id, n.z, n.x, n.y)`,
+    [nowMs, asTable(touches.map((touch) => [...addressOf(touch), touch.freshUntilMs]))],
   );
 }
 

@@ -2,6 +2,9 @@ const addToTotals = (row: 'NEW' | 'OLD', sign: '+' | '-') => `
   INSERT INTO tile_totals VALUES (${row}.layer_id, ${row}.pinned, ${sign}(${row}.bytes > 0), ${sign}${row}.bytes)
   ON CONFLICT DO UPDATE SET images = images + excluded.images, bytes = bytes + excluded.bytes;`;
 
+const END_FLUX = `
+  DELETE FROM tiles_in_flux WHERE layer_id = NEW.layer_id AND z = NEW.z AND x = NEW.x AND y = NEW.y;`;
+
 export const TILE_TABLES = `
   -- A row promises a whole image of that size. Size 0 means that the provider has no tile there.
   CREATE TABLE tiles (
@@ -27,7 +30,8 @@ export const TILE_TABLES = `
     images INTEGER NOT NULL, bytes INTEGER NOT NULL,
     PRIMARY KEY (layer_id, pinned)
   ) WITHOUT ROWID;
-  CREATE TRIGGER tile_added AFTER INSERT ON tiles BEGIN ${addToTotals('NEW', '+')} END;
+  CREATE TRIGGER tile_added AFTER INSERT ON tiles BEGIN ${addToTotals('NEW', '+')} ${END_FLUX} END;
+  CREATE TRIGGER tile_replaced AFTER UPDATE OF bytes ON tiles BEGIN ${END_FLUX} END;
   CREATE TRIGGER tile_removed AFTER DELETE ON tiles BEGIN ${addToTotals('OLD', '-')} END;
   CREATE TRIGGER tile_changed AFTER UPDATE OF bytes, pinned ON tiles
   BEGIN ${addToTotals('OLD', '-')} ${addToTotals('NEW', '+')} END;

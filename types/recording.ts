@@ -1,4 +1,4 @@
-import type { Fix, LatLon } from './geo';
+import type { Fix, Point } from './geo';
 import type { TrackState } from './records';
 
 export interface RecordingEvent {
@@ -26,7 +26,7 @@ export interface LiveView extends TrackFigures {
   elapsedMs: number;
   speedMps: number | null;
   /** The line in pieces. All but the last few keep their identity from one view to the next. */
-  chunks: LatLon[][];
+  chunks: Point[][];
 }
 
 export type RecordingState = Extract<TrackState, 'recording' | 'paused' | 'stopped'>;

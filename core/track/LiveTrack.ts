@@ -1,6 +1,6 @@
 import { MOVING_SPEED_MPS } from '@/config/limits';
 import { haversineM } from '@/core/geo/sphere';
-import type { LatLon } from '@/types/geo';
+import type { Point } from '@/types/geo';
 import type { LiveView, TrackPoint } from '@/types/recording';
 import { condition, type ConditionerState } from './conditioner';
 import { TrackTotals } from './TrackTotals';
@@ -10,7 +10,7 @@ const CHUNK_POINTS = 500;
 const SPEED_OVER_MS = 6000;
 
 /** Adds points to the open chunk, moving it to `frozen` when it is full or its segment ends. */
-function extend(frozen: LatLon[][], open: LatLon[], points: readonly TrackPoint[]): LatLon[] {
+function extend(frozen: Point[][], open: Point[], points: readonly TrackPoint[]): Point[] {
   for (const point of points) {
     if (point.startsSegment || open.length === CHUNK_POINTS) {
       if (open.length > 1) frozen.push(open);
@@ -41,8 +41,8 @@ function latestSpeedMps(tail: readonly TrackPoint[]): number | null {
 /** The figures and the line of a recording under way. No step costs more as the track grows. */
 export class LiveTrack {
   private readonly totals = new TrackTotals();
-  private readonly frozen: LatLon[][] = [];
-  private open: LatLon[] = [];
+  private readonly frozen: Point[][] = [];
+  private open: Point[] = [];
 
   /** Takes the points that have become final. */
   add(points: readonly TrackPoint[]): void {

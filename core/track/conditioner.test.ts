@@ -98,6 +98,11 @@ describe('spikes', () => {
     expect(replayLog(fixes).distanceM).toBeCloseTo(1200, 0);
   });
 
+  it('keeps a fast flight to its last fix', () => {
+    const fixes = walk([offset(0, 0), offset(0, 2000)], { speedMps: 200 });
+    expect(replayLog(fixes).distanceM).toBeCloseTo(2000, 0);
+  });
+
   it('takes no ascent from one wild height', () => {
     const level = walk([offset(0, 0), offset(0, 1000)]);
     for (const at of [0, 400, level.length - 1]) {

@@ -4,7 +4,8 @@ import type { TrackPoint } from '@/types/recording';
 
 /** A fix is judged by this many that follow it, which is also the longest spike removed. */
 const WITNESSES = 10;
-/** With too few steps to tell the pace, nothing faster than this is believed. */
+const PACE_STEPS = 3;
+/** With fewer steps than tell the pace, nothing faster than this is believed. */
 const UNWITNESSED_PACE_MPS = 30;
 /** A jump both this long and this fast was not travelled, even if the fixes stay there. */
 const LEAP_M = 200;
@@ -14,12 +15,13 @@ const HEIGHT_JUMP_M = 30;
 const HEIGHT_JUMP_MPS = 15;
 
 export interface SpikeState {
-  last: Fix | null;
+  /** The last fixes kept, which tell the pace where few follow. */
+  recent: Fix[];
   lastWithHeight: Fix | null;
   held: Fix[];
 }
 
-export const NO_SPIKES: SpikeState = { last: null, lastWithHeight: null, held: [] };
+export const NO_SPIKES: SpikeState = { recent: [], lastWithHeight: null, held: [] };
 
 const secondsBetween = (a: Fix, b: Fix) => (b.t - a.t) / 1000;
 const speedMps = (a: Fix, b: Fix) => haversineM(a, b) / secondsBetween(a, b);
@@ -28,7 +30,7 @@ const speedMps = (a: Fix, b: Fix) => haversineM(a, b) / secondsBetween(a, b);
 function paceMps(fixes: Fix[]): number {
   const speeds = fixes.slice(1).map((fix, index) => speedMps(fixes[index]!, fix));
   const pace = speeds.sort((a, b) => a - b)[Math.floor((speeds.length - 1) / 3)] ?? 0;
-  return speeds.length < 3 ? Math.min(pace, UNWITNESSED_PACE_MPS) : pace;
+  return speeds.length < PACE_STEPS ? Math.min(pace, UNWITNESSED_PACE_MPS) : pace;
 }
 
 /** The test for a first fix, which has nothing before it to be compared with. */
@@ -37,11 +39,12 @@ function isOutvoted(fix: Fix, after: Fix[], isJump: (a: Fix, b: Fix) => boolean)
 }
 
 // Speed alone cannot tell a spike, since skiers and pilots are fast too. A change of pace can.
-function judge(last: Fix | null, fix: Fix, after: Fix[]): 'keep' | 'drop' | 'leap' {
+function judge(recent: Fix[], fix: Fix, after: Fix[]): 'keep' | 'drop' | 'leap' {
+  const last = recent[recent.length - 1];
   const stepM = last ? haversineM(last, fix) : 0;
   if (last && stepM <= last.acc + fix.acc) return 'keep';
 
-  const limitMps = 3 * paceMps([...(last ? [last] : []), fix, ...after]) + 3;
+  const limitMps = 3 * paceMps([...recent, fix, ...after]) + 3;
   const isJump = (a: Fix, b: Fix) =>
     haversineM(a, b) > limitMps * secondsBetween(a, b) + a.acc + b.acc;
   if (!last) return isOutvoted(fix, after, isJump) ? 'drop' : 'keep';
@@ -71,17 +74,20 @@ export function removeSpikes(state: SpikeState, incoming: Fix[], isEnd: boolean)
   const fixes = state.held.concat(incoming);
   const judged = isEnd ? fixes.length : Math.max(0, fixes.length - WITNESSES);
   const passed: TrackPoint[] = [];
-  let { last, lastWithHeight } = state;
+  let { recent, lastWithHeight } = state;
   for (let index = 0; index < judged; index++) {
     const fix = fixes[index]!;
     const after = fixes.slice(index + 1, index + 1 + WITNESSES);
-    const verdict = judge(last, fix, after);
+    const verdict = judge(recent, fix, after);
     if (verdict === 'drop') continue;
     if (verdict === 'leap') lastWithHeight = null;
     if (hasTrueHeight(lastWithHeight, fix, after)) lastWithHeight = fix;
     const kept = lastWithHeight === fix ? fix : { ...fix, ele: null };
     passed.push(verdict === 'leap' ? { ...kept, startsSegment: true } : kept);
-    last = fix;
+    recent = [...recent.slice(1 - PACE_STEPS), fix];
   }
-  return { state: isEnd ? NO_SPIKES : { last, lastWithHeight, held: fixes.slice(judged) }, passed };
+  return {
+    state: isEnd ? NO_SPIKES : { recent, lastWithHeight, held: fixes.slice(judged) },
+    passed,
+  };
 }

@@ -126,6 +126,16 @@ test('heights are above sea level, and a pause, a lost signal and a stopped task
   expect(new Set(track.samples.map(({ ele }) => ele))).toEqual(new Set([null, 1035, 1835]));
 });
 
+test('the dot has a height above sea level, and a heading before true north is known', async () => {
+  const app = await rig.launch();
+  const position = () => require('@/stores/positionStore').usePositionStore.getState();
+  await app.waitFor(() => expect(gps.device.process.headingWatchers.size).toBe(1));
+  await travel(stand(offset(0, 0, 35), 0));
+  gps.turnTo(120, -1);
+  expect(position()).toMatchObject({ fix: { ele: expect.closeTo(1035, 1) }, headingDeg: 120 });
+  expect(gps.device).toMatchObject({ prompts: 0, task: null });
+});
+
 test('a recording outlives a kill while recording, while paused and with the save sheet open', async () => {
   let app = await rig.launchSignedIn();
   await start(app);

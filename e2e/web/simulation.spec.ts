@@ -5,7 +5,6 @@ test.use({ serverEnv: { DEMO: '1' } });
 
 test('a fast simulated walk is labelled, and has true distances and times', async ({
   app,
-  page,
   server,
 }) => {
   await app.open('/record', {
@@ -22,12 +21,7 @@ test('a fast simulated walk is labelled, and has true distances and times', asyn
   await app.see(/^Average speed: 4\.[23] km\/h$/);
   await app.screenshot('record-simulated');
   await app.expectAccessible();
-  if (process.env.SCREENSHOT_DIR && page.viewportSize().width < 900) {
-    await page.setViewportSize({ width: 360, height: 640 });
-    await app.screenshot('record-simulated');
-  }
   await app.tap('Stop');
-  await app.screenshot('record-save-simulated');
   await app.tap('Save');
   await app.see('Simulated walk');
   await app.see(/^Elevation profile/);

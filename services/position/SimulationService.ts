@@ -1,8 +1,9 @@
 import { practiceLoop, SimulatedWalker } from '@/core/track/SimulatedWalker';
 import { startingCamera } from '@/services/places/StartingCamera';
 import { usePositionStore } from '@/stores/positionStore';
+import { useRecordingStore } from '@/stores/recordingStore';
 import { useSimulationStore } from '@/stores/simulationStore';
-import type { Fix, Line } from '@/types/geo';
+import type { Fix, Line, Point } from '@/types/geo';
 import { deliverFixes } from './FixDeliveryService';
 import { advanceGpsClock, gpsNowMs } from './gpsClock';
 import { isTrackingHeld, renewTracking } from './TrackingService';
@@ -18,8 +19,14 @@ let timer: ReturnType<typeof setTimeout> | undefined;
 let lastFixMs = 0;
 let tickedAtMs = 0;
 
+/** A recording under way goes on from its end, so that no jump is added to it. */
+function loopStart(): Point {
+  const chunks = useRecordingStore.getState().recording?.chunks;
+  return chunks?.at(-1)?.at(-1) ?? startingCamera().center;
+}
+
 function currentWalker(): SimulatedWalker {
-  const line = shownLine ?? walker?.line ?? practiceLoop(startingCamera().center);
+  const line = shownLine ?? walker?.line ?? practiceLoop(loopStart());
   if (walker?.line !== line) walker = new SimulatedWalker(line, walker?.position ?? null);
   return walker;
 }

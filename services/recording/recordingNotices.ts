@@ -3,7 +3,7 @@ import { ask } from '@/stores/feedbackStore';
 import { usePositionStore } from '@/stores/positionStore';
 import type { ActiveRecording } from '@/stores/recordingStore';
 import { useSettingsStore } from '@/stores/settingsStore';
-import { clockText, dateText, distanceText, durationText } from '@/utils/display';
+import { dateText, distanceText, durationText } from '@/utils/display';
 
 const WRITE_ALERT = {
   id: 'recording-write',
@@ -32,7 +32,7 @@ export function askAboutUnfinished({ distanceM, elapsedMs, startedAtMs }: Active
   const distance = distanceText(distanceM, useSettingsStore.getState().units);
   return ask({
     title: 'Unfinished recording',
-    message: `${distance} in ${durationText(elapsedMs / 1000)} is safe, started ${clockText(startedAtMs)}, ${dateText(startedAtMs)}.`,
+    message: `${distance} in ${durationText(elapsedMs / 1000)} is safe. It was started on ${dateText(startedAtMs)}.`,
     choices: [
       { answer: 'save', label: 'Finish and save' },
       { answer: 'resume', label: 'Resume recording' },

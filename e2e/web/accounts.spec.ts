@@ -144,8 +144,9 @@ test('a 401 leads to sign-in and keeps local data; deleting the account erases i
   await openMarkers(app);
   await app.see(/^Spring, /);
 
+  await app.page.goto('about:blank');
   await server.call('POST', '/auth/signout', { token: account.token });
-  await app.page.reload();
+  await app.open('/library');
   await app.see(/^Your session has ended\. Sign in to sync/);
   await app.tap('Not now');
   await openMarkers(app);

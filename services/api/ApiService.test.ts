@@ -55,6 +55,12 @@ test.each([
   expect(currentSession()).not.toBeNull();
 });
 
+test('the deadline ends a reply whose body never settles, as on Android', async () => {
+  const stuck: any = { status: 200, text: () => new Promise(() => {}) };
+  vi.spyOn(globalThis, 'fetch').mockResolvedValue(stuck);
+  await expect(request('/me', { deadlineMs: 20 })).rejects.toMatchObject({ code: 'timeout' });
+});
+
 test('a 401 opens sign-in once and keeps the user', async () => {
   await server.setFault({ status: 401 });
   await Promise.allSettled([request('/me'), request('/me')]);

@@ -1,4 +1,5 @@
 import type { z } from 'zod';
+import { requestBody } from '@/platform/requestBody';
 import { SERVER_URL } from '@/platform/serverAddress';
 import { showPaywall } from '@/stores/paywallStore';
 import { errorReplySchema } from '@/types/api';
@@ -86,20 +87,24 @@ async function exchange(path: string, token: string | undefined, options: Reques
 
   const controller = new AbortController();
   const abort = () => controller.abort();
+  // On Android, Expo's fetch never settles a body that is cut off or aborted halfway.
+  const aborted = new Promise<never>((_, reject) =>
+    controller.signal.addEventListener('abort', reject),
+  );
   const deadline = setTimeout(abort, deadlineMs);
   signal?.addEventListener('abort', abort);
   if (signal?.aborted) abort();
   try {
-    const response = await fetch(`${SERVER_URL}${path}${search && `?${search}`}`, {
+    const answer = fetch(`${SERVER_URL}${path}${search && `?${search}`}`, {
       method,
       headers: {
         ...bearerHeader(token),
         ...(payload && { 'Content-Type': payload.contentType }),
       },
-      body: payload?.content as BodyInit | undefined,
+      body: payload && requestBody(payload.content),
       signal: controller.signal,
-    });
-    return { status: response.status, text: await response.text() };
+    }).then(async (response) => ({ status: response.status, text: await response.text() }));
+    return await Promise.race([aborted, answer]);
   } catch {
     if (signal?.aborted) throw new ApiError(0, 'cancelled', 'The request was cancelled.');
     throw controller.signal.aborted

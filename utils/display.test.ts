@@ -14,7 +14,7 @@ import { roundScale } from './scale';
 test('distances change unit only once rounding would reach it', () => {
   expect(
     [0, 999.4, 999.5, 12_345, 99_996, 1_234_560].map((metres) => distanceText(metres, 'metric')),
-  ).toEqual(['0 m', '999 m', '1.00 km', '12.35 km', '100.0 km', '1,234.6 km']);
+  ).toEqual(['0 m', '999 m', '1.00 km', '12.35 km', '100.0 km', '1,235 km']);
   expect([100, 305, 5000].map((metres) => distanceText(metres, 'imperial'))).toEqual([
     '328 ft',
     '0.19 mi',

@@ -30,7 +30,7 @@ export function distanceText(metres: number, units: Units): string {
     units === 'metric' ? [1, 1000, 'km'] : [METRES_PER_FOOT, METRES_PER_MILE, 'mi'];
   if (Math.round(metres / smallM) < 1000) return heightText(metres, units);
   const amount = metres / largeM;
-  return `${numberText(amount, amount < 99.995 ? 2 : 1)} ${unit}`;
+  return `${numberText(amount, amount < 99.995 ? 2 : amount < 999.95 ? 1 : 0)} ${unit}`;
 }
 
 export function speedText(metresPerSecond: number | null | undefined, units: Units): string {

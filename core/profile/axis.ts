@@ -4,23 +4,10 @@ function roundStep(span: number, maxParts: number): number {
   return power * [1, 2, 5, 10].find((factor) => factor * power * maxParts >= span * (1 - 1e-9))!;
 }
 
-const multiples = (step: number, first: number, last: number) =>
-  Array.from({ length: last - first + 1 }, (_, index) => +((first + index) * step).toPrecision(12));
-
-/** Round values from zero up to the length. */
-export function ticksWithin(length: number, maxParts: number): number[] {
-  const step = roundStep(length, maxParts);
-  return multiples(step, 0, Math.floor(length / step + 1e-9));
-}
-
-/** Round values that enclose the range. `minSpan` keeps a flat walk from looking like the Alps. */
-export function ticksAround(
-  low: number,
-  high: number,
-  minSpan: number,
-  maxParts: number,
-): number[] {
-  const top = Math.max(high, low + minSpan);
-  const step = roundStep(top - low, maxParts);
-  return multiples(step, Math.floor(low / step), Math.ceil(top / step));
+/** The round values from `low` to `high`. */
+export function ticksBetween(low: number, high: number, maxParts: number): number[] {
+  const step = roundStep(high - low, maxParts);
+  const first = Math.ceil(low / step);
+  const count = Math.floor(high / step + 1e-9) - first + 1;
+  return Array.from({ length: count }, (_, index) => +((first + index) * step).toPrecision(12));
 }

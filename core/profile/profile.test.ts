@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { measureLine } from '@/core/geo/line';
 import { METRES_PER_DEGREE } from '@/core/geo/sphere';
-import { ticksAround, ticksWithin } from './axis';
+import { ticksBetween } from './axis';
 import { loneSamples, profileOf } from './profile';
 import { spotAlong } from './spotAlong';
 
@@ -126,8 +126,8 @@ test('a spot lies on the line, and never between two segments', () => {
 });
 
 test('axes have round values', () => {
-  expect(ticksWithin(18.2, 5)).toEqual([0, 5, 10, 15]);
-  expect(ticksWithin(0.7, 7)).toEqual([0, 0.1, 0.2, 0.3, 0.4, 0.5, 0.6, 0.7]);
-  expect(ticksAround(2060, 2360, 40, 4)).toEqual([2000, 2100, 2200, 2300, 2400]);
-  expect(ticksAround(-3, -3, 40, 2)).toEqual([-20, 0, 20, 40]);
+  expect(ticksBetween(0, 18.2, 5)).toEqual([0, 5, 10, 15]);
+  expect(ticksBetween(0, 0.7, 7)).toEqual([0, 0.1, 0.2, 0.3, 0.4, 0.5, 0.6, 0.7]);
+  expect(ticksBetween(2040, 2380, 4)).toEqual([2100, 2200, 2300]);
+  expect(ticksBetween(-23, 17, 2)).toEqual([-20, 0]);
 });

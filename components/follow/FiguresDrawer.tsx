@@ -41,6 +41,8 @@ export function FiguresDrawer({ following, guidance, markersAhead }: FiguresDraw
   const units = useUnits();
   const hasRecording = useRecordingStore(({ recording }) => recording !== null);
   const clockIn = (seconds: number) => clockText(guidance.nowMs + seconds * 1000);
+  const eta = timeLeftS === null ? UNKNOWN : clockIn(timeLeftS);
+  const hasWeekday = eta.includes(' ');
 
   const details = (
     <>
@@ -92,12 +94,12 @@ export function FiguresDrawer({ following, guidance, markersAhead }: FiguresDraw
       more={details}
     >
       <FigureRow
-        size="figureLarge"
+        size={hasWeekday ? 'figure' : 'figureLarge'}
         figures={[
           { label: 'Remaining', value: distanceText(remainingM, units) },
           {
             label: 'ETA',
-            value: timeLeftS === null ? UNKNOWN : clockIn(timeLeftS),
+            value: eta,
             note:
               timeLeftWithClimbsS === null
                 ? undefined

@@ -117,6 +117,8 @@ export async function startFollowing(course: Course, plan: FollowPlan): Promise<
   if (!mayReplace || !(await ensureLocationAccess('follow'))) return false;
   const { activity } = course;
   const session = { ...plan, activity, startedAtMs: gpsNowMs(), progress: NO_PROGRESS };
+  // Whatever is on disk is replaced, so a row that cannot be read does not stand in the way.
+  isLoaded = true;
   await change(() => takeUp({ course, session }));
   return true;
 }

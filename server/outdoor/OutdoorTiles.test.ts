@@ -83,6 +83,13 @@ describe.skipIf(!hasMapnik())('outdoor tiles', () => {
     expect(readdirSync(cacheFolder())).not.toContain(before[0]);
   });
 
+  it('gives out no block whose files an import may have deleted while it was drawn', async () => {
+    const { get, render } = await start();
+    render.mockImplementationOnce(() => listRegion('second').then(() => IMAGES));
+    await expect(get(TILE)).rejects.toMatchObject({ statusCode: 503 });
+    expect(await get(TILE)).toEqual(IMAGES[0]);
+  });
+
   it('stays under its cap by dropping what has gone unused longest', async () => {
     const { get, render } = await start(33 * 4096);
     for (const step of [0, 4, 0, 8]) await get({ ...TILE, x: TILE.x + step });

@@ -8,6 +8,7 @@ import { BLOCK_TILES, type Block, type RenderJob } from './block';
 import { drawableRegions } from './coverage';
 import { MAX_ZOOM, MIN_ZOOM } from './mapFiles';
 import type { TileCache } from './TileCache';
+import { unavailable } from './unavailable';
 
 /** Raise it with any change under render/ that alters the picture, to retire the cached tiles. */
 const DRAWING_REVISION = 1;
@@ -69,7 +70,11 @@ export class OutdoorTiles {
 
   /** Callers get the block as soon as it is drawn, and from memory until it is stored. */
   private draw(key: string, edition: Edition, block: Block): Promise<Buffer[]> {
-    const drawn = this.render({ regions: edition.regions, block });
+    const drawn = this.render({ regions: edition.regions, block }).finally(() => {
+      // An import deletes the old files, so a block drawn meanwhile may lack whole layers.
+      if (edition !== this.currentEdition())
+        throw unavailable('The map has just changed. Try again.');
+    });
     const stored: Promise<void> = drawn
       // A failure reaches the callers through `drawn`.
       .then(

@@ -2,8 +2,8 @@ import { fork, type ChildProcess } from 'node:child_process';
 import { availableParallelism } from 'node:os';
 import { extname, join } from 'node:path';
 import PQueue from 'p-queue';
-import { HttpError } from '@/server/errors';
 import type { RenderJob, RenderReply } from './block';
+import { unavailable } from './unavailable';
 
 const MAX_PROCESSES = 4;
 const MAX_WAITING_BLOCKS = 200;
@@ -14,9 +14,6 @@ const IDLE_MS = 5 * 60_000;
 // Beside this file: as TypeScript in a checkout, and as a bundle of its own in the package.
 const ENTRY = join(__dirname, `renderProcess${extname(__filename)}`);
 const LOADER = ENTRY.endsWith('.ts') ? ['--import', 'tsx'] : [];
-
-const unavailable = (message: string) =>
-  new HttpError(503, 'map_busy', message, { 'retry-after': '5' });
 
 interface IdleProcess {
   child: ChildProcess;

@@ -1,10 +1,9 @@
 import { deflateSync } from 'node:zlib';
 import { PbfWriter } from 'pbf';
+import type { Tags } from '@/server/regions/osm/features';
+import { UNITS_PER_DEGREE } from '@/server/regions/osm/pbfElements';
 import type { Bounds, LatLon } from '@/types/geo';
 
-export type Tags = Record<string, string>;
-
-const UNITS_PER_DEGREE = 1e7;
 const NANO = 1e9;
 const WAY_MEMBER = 1;
 

@@ -1,6 +1,7 @@
 import { SAMPLE_ISLAND } from '@/config/sampleIsland';
+import type { Tags } from '@/server/regions/osm/features';
 import { EAST_TOP, NORTH_TOP, SHORE, STREAMS, SUMMIT, TARN, WEST_TOP } from './landform';
-import { OsmFile, type Tags } from './OsmFile';
+import { OsmFile } from './OsmFile';
 import type { Relief } from './relief';
 import { drawn, meander, named, noise, roughened, rounded, toLatLon, type Spot } from './sketch';
 

@@ -109,19 +109,19 @@ function areaStyles(styles: Record<string, AreaStyle>, { zoom, symbolFolder }: S
   });
 }
 
-/** All casings go beneath all lines, so that roads flow into each other at junctions. */
+/** Casings go above pistes but beneath every track and road, so that these join up at junctions. */
 function lineStyles(styles: Record<string, LineStyle>, zoom: number): string[] {
   const shown = shownAt(styles, zoom);
   const strokesOf = ([kind, { strokes }]: [string, LineStyle]) =>
     rule(kind, strokes.map((stroke) => line(stroke, zoom)).join(''));
-  const firstCased = Math.max(
+  const firstWay = Math.max(
     0,
     shown.findIndex(([kind]) => kind === 'track'),
   );
   return [
-    ...shown.slice(0, firstCased).map(strokesOf),
+    ...shown.slice(0, firstWay).map(strokesOf),
     ...shown.flatMap(([kind, { casing }]) => (casing ? rule(kind, line(casing, zoom)) : [])),
-    ...shown.slice(firstCased).map(strokesOf),
+    ...shown.slice(firstWay).map(strokesOf),
   ];
 }
 

@@ -5,7 +5,8 @@ import { HttpError, invalidInput } from '@/server/errors';
 /** Every failure leaves as `{error: {code, message}}`, and an unexpected one gives nothing away. */
 export function replyWithError(error: FastifyError, request: FastifyRequest, reply: FastifyReply) {
   const known = recognise(error);
-  if (!known) request.log.error({ err: error }, 'Request failed');
+  const hasClientLeft = error.code === 'ERR_STREAM_PREMATURE_CLOSE';
+  if (!known && !hasClientLeft) request.log.error({ err: error }, 'Request failed');
   const { statusCode, code, message, headers } =
     known ?? new HttpError(500, 'server_error', 'The server could not do this. Try again later.');
   void reply

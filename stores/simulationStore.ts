@@ -19,5 +19,5 @@ export const useSimulationStore = create<Simulation>(() => ({
   speed: 10,
 }));
 
-/** How far a fast simulation has run ahead of the real time. Kept, so a restart cannot turn time back. */
+/** How far the clock of the fixes is ahead of the device's. Kept, so a restart cannot turn time back. */
 export const useClockLeadStore = createPersistedStore('clockLead', { leadMs: 0 });

@@ -32,6 +32,8 @@ export function watchOffTrack(
     if (offsetM <= CLEARLY_BACK_M) quietUntilMs = 0;
     status = 'on';
   }
+  // The clock may have been set back.
+  quietUntilMs = Math.min(quietUntilMs, fix.t + QUIET_MS);
   const isQuiet = fix.t < quietUntilMs && offsetM < offTrackLimitM(fix) + DRIFT_M;
   const alert = status === 'on' && fixesBeyond >= OFF_TRACK_FIXES && !isQuiet;
   return { watch: { status: alert ? 'off' : status, fixesBeyond, quietUntilMs }, alert };

@@ -3,6 +3,7 @@ import type { Fix } from '@/types/geo';
 import { setAppState } from './fakes/appState';
 import { links } from './fakes/linking';
 import { gps } from './fakes/location';
+import { notifications } from './fakes/notifications';
 import { databaseDisk } from './fakes/sqlite';
 import type { PhoneApp } from './rig/driveApp';
 import { setUpPhone } from './rig/phoneRig';
@@ -183,6 +184,47 @@ test('a recording found the next day ends where it was last heard of', async () 
   expect(
     await require('@/services/database/database').database.all('SELECT * FROM recording'),
   ).toEqual([]);
+});
+
+test('a clock set back, with the app running or dead, costs neither distance nor time', async () => {
+  let app = await rig.launchSignedIn();
+  await start(app);
+  await travel(north(0, 240));
+  skippedMs -= 3_600_000;
+  await travel(north(240, 480), 4);
+  await app.see(/^Distance: 4[78]\d m$/);
+  await rig.launchHeadless();
+  await travel(north(480, 600), 4);
+  await rig.kill();
+  skippedMs -= 86_400_000;
+  await rig.launchHeadless();
+  await travel(north(600, 720), 4);
+
+  app = await rig.launch();
+  await app.tap('Finish and save');
+  await app.tap('Save');
+  await app.see(/^Elevation profile/);
+  const track = await savedTrack();
+  expect(track.distanceM).toBeCloseTo(720, -1);
+  expect(track.segmentStarts).toEqual([]);
+  expect(track.movingTimeS).toBeGreaterThan(590);
+  // 600 s of walking, and the real time that the launches take.
+  expect(track.elapsedS).toBeLessThan(780);
+});
+
+test('a full disk reaches a locked phone as a notification, which goes once there is room', async () => {
+  const app = await rig.launchSignedIn();
+  await start(app);
+  await app.waitFor(() => expect(notifications.permission).toBe('granted'));
+  setAppState('background');
+  databaseDisk.isFull = true;
+  await travel(north(0, 20), 4);
+  expect([...notifications.shown.values()]).toMatchObject([
+    { title: 'Your recording cannot be stored', interrupts: true },
+  ]);
+  databaseDisk.isFull = false;
+  await travel(north(20, 40), 4);
+  expect(notifications.shown.size).toBe(0);
 });
 
 test('a full disk, a 401 and an expired plan are shown, and end nothing', async () => {

@@ -78,8 +78,10 @@ export function followFixes(fixes: Fix[]): Promise<void> {
     const { course, session } = following;
     let { progress } = session;
     let mustAlert = false;
+    // The start lies ahead where the clock has been set back since.
+    const earliestMs = Math.min(session.startedAtMs, gpsNowMs()) - FIRST_FIX_MAX_AGE_MS;
     for (const fix of fixes) {
-      if (!progress.lastFix && fix.t < session.startedAtMs - FIRST_FIX_MAX_AGE_MS) continue;
+      if (!progress.lastFix && fix.t < earliestMs) continue;
       const step = advance(course, progress, fix);
       progress = step.progress;
       mustAlert ||= step.alert;

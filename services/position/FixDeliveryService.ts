@@ -2,6 +2,7 @@ import PQueue from 'p-queue';
 import { defineTrackingTask } from '@/platform/location';
 import { followFixes } from '@/services/following/FollowService';
 import { recordFixes } from '@/services/recording/RecordingService';
+import { persistedStoresLoaded } from '@/stores/persisted';
 import type { Fix } from '@/types/geo';
 import { gathering } from './gathering';
 import { admitDeviceFixes, showFix } from './PositionService';
@@ -19,4 +20,8 @@ export async function deliverFixes(fixes: Fix[]): Promise<void> {
   }
 }
 
-defineTrackingTask((fixes) => deliverFixes(admitDeviceFixes(fixes)));
+defineTrackingTask(async (fixes) => {
+  // The task may have started the app a moment ago, and fixes are dated by a stored clock.
+  await persistedStoresLoaded();
+  await deliverFixes(admitDeviceFixes(fixes));
+});

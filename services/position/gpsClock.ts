@@ -1,6 +1,9 @@
 import { useClockLeadStore } from '@/stores/simulationStore';
 
-/** The clock that fixes are dated by: the real time, except that a fast simulated walk runs ahead. */
+/**
+ * The clock that fixes are dated by. It is the device's, but runs ahead in a fast simulated walk,
+ * and carries on where the device's is set back during a recording.
+ */
 export function gpsNowMs(): number {
   return Date.now() + useClockLeadStore.getState().leadMs;
 }

@@ -114,3 +114,25 @@ it('goes on through a full disk, and stores everything once there is room', asyn
     expectedTrack([{ t: MORNING_MS, event: 'resume' }, ...fixes, stop]),
   );
 });
+
+it('redates the fixes that follow a clock set back, and no others', () => {
+  const recording = Recording.start(openTestDatabase().database, 'walk', MORNING_MS);
+  recording.addFixes(FIXES.slice(0, 100));
+  const nowMs = FIXES[103].t;
+  const earlier = (fixes: typeof FIXES, byMs: number) =>
+    fixes.map((fix) => ({ ...fix, t: fix.t - byMs }));
+
+  for (const setBackMs of [20_000, 3_600_000]) {
+    const batch = [...earlier(FIXES.slice(102, 104), setBackMs), ...FIXES.slice(100, 102)];
+    expect(recording.redate(batch, nowMs - setBackMs)).toEqual({
+      fixes: FIXES.slice(100, 104),
+      setBackMs,
+    });
+  }
+
+  const late = FIXES.slice(80, 84);
+  expect(recording.redate(late, nowMs)).toEqual({ fixes: late, setBackMs: 0 });
+  // Fixes dated by the satellites do not follow the clock.
+  const bySatellite = [FIXES[80], ...FIXES.slice(100, 104)];
+  expect(recording.redate(bySatellite, nowMs - 3_600_000).setBackMs).toBe(0);
+});

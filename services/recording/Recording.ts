@@ -7,6 +7,9 @@ import type { Sql } from '@/types/sql';
 
 /** Bounds the journal, and with it the work of reopening. */
 const CHECKPOINT_EVERY_FIXES = 120;
+/** A fix dated this near to the clock was taken just now, and by that clock. */
+const PRESENT_WITHIN_MS = 30_000;
+const FIX_INTERVAL_MS = 1000;
 
 export interface Checkpoint {
   id: string;
@@ -71,6 +74,24 @@ export class Recording {
 
   get status(): Readonly<Checkpoint> {
     return this.current;
+  }
+
+  /**
+   * Where the clock has been set back, gives these sorted fixes dates that carry on from the
+   * recording's, and tells by how much. Late fixes are left alone, as the clock is not behind then.
+   */
+  redate(fixes: Fix[], nowMs: number): { fixes: Fix[]; setBackMs: number } {
+    const { heardAtMs, conditioner } = this.current;
+    const { settledAtMs } = conditioner;
+    const early = fixes.filter(({ t }) => t < settledAtMs);
+    const isPresent = early.some(({ t }) => Math.abs(nowMs - t) <= PRESENT_WITHIN_MS);
+    if (!isPresent || nowMs + FIX_INTERVAL_MS >= settledAtMs) return { fixes, setBackMs: 0 };
+
+    const before = fixes.slice(early.length);
+    const lastMs = Math.max(heardAtMs, settledAtMs, before.at(-1)?.t ?? 0);
+    const setBackMs = lastMs + FIX_INTERVAL_MS - early[0]!.t;
+    const after = early.map((fix) => ({ ...fix, t: fix.t + setBackMs }));
+    return { fixes: [...before, ...after], setBackMs };
   }
 
   /** Returns the points that have become final. */

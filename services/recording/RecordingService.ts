@@ -70,10 +70,12 @@ async function open(): Promise<Recording | null> {
 }
 
 /** Resolves once the fixes are on disk. It needs no screen, account or network. */
-export const recordFixes = gathering(jobs, async (fixes) => {
+export const recordFixes = gathering(jobs, async (delivered) => {
   const current = await open();
   if (current?.status.state !== 'recording') return;
   if (useSimulationStore.getState().isOn) current.markSimulated();
+  const { fixes, setBackMs } = current.redate(delivered, gpsNowMs());
+  advanceGpsClock(setBackMs);
   await keep(current, current.addFixes(fixes));
 });
 

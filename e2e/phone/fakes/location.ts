@@ -1,4 +1,5 @@
-// Stands in for both expo-location and expo-task-manager, and behaves as their native source does.
+// Stands in for both expo-location and expo-task-manager, and behaves as their native source does,
+// with the patch that lets fixes through after the clock is set back.
 import { Platform } from 'react-native';
 import type { Fix } from '@/types/geo';
 import { currentProcess, deviceState } from '../rig/device';

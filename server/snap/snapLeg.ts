@@ -10,7 +10,7 @@ import { SNAP_MAX_OFFSET_M, type SnapReply, type SnapRequest } from '@/types/geo
 import { TRAIL_GRADES } from '@/types/routeLegs';
 import { levelSpans } from './levelSpans';
 import { PROFILES } from './profiles';
-import type { Router } from './valhalla';
+import type { RoutedLeg, Router } from './valhalla';
 
 const HEIGHT_STEP_M = 60;
 const SHAPE_DECIMALS = 6;
@@ -51,7 +51,7 @@ async function explainRefusal(router: Router, request: SnapRequest): Promise<Htt
   return isStartOff || isEndOff ? offTrail(request, isStartOff, isEndOff) : notConnected(request);
 }
 
-async function findShape(router: Router, request: SnapRequest): Promise<string> {
+async function findWay(router: Router, request: SnapRequest): Promise<RoutedLeg> {
   try {
     const { trip } = await router.route({
       ...PROFILES[request.activity],
@@ -59,7 +59,7 @@ async function findShape(router: Router, request: SnapRequest): Promise<string> 
       directions_type: 'none',
       filters: { action: 'include', attributes: ['shape'] },
     });
-    return trip.legs[0]!.shape;
+    return trip.legs[0]!;
   } catch (error) {
     if (!NO_WAY_CODES.includes((error as { code: number }).code)) throw error;
     throw await explainRefusal(router, request);
@@ -78,15 +78,9 @@ export async function snapLeg(
   terrain: Terrain,
   request: SnapRequest,
 ): Promise<SnapReply> {
-  const shape = await findShape(router, request);
-  const corners = pointsOf(shape);
-  // Valhalla's own cut-off is approximate, and it does not say when it has moved a point.
-  if (isTooFar(request.from, corners[0]!) || isTooFar(request.to, corners.at(-1)!)) {
-    throw await explainRefusal(router, request);
-  }
-
+  const { shape, summary } = await findWay(router, request);
   const trace = async () => {
-    if (corners.length < 2) return { edges: [] };
+    if (summary.length === 0) return { edges: [] };
     return router.traceAttributes({
       ...PROFILES[request.activity],
       encoded_polyline: shape,
@@ -95,8 +89,13 @@ export async function snapLeg(
       filters: TRACED,
     });
   };
-  // The trace runs on another thread while this one looks up heights.
+  // The trace runs on another thread while this one reads the shape and looks up heights.
   const measure = async () => {
+    const corners = pointsOf(shape);
+    // Valhalla's own cut-off is approximate, and it does not say when it has moved a point.
+    if (isTooFar(request.from, corners[0]!) || isTooFar(request.to, corners.at(-1)!)) {
+      throw await explainRefusal(router, request);
+    }
     const points = densify(corners, HEIGHT_STEP_M);
     for (const point of points) point.ele = reportedHeightM(terrain, point);
     return { points, ...measureLine({ points, segmentStarts: [] }) };

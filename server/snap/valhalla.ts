@@ -9,11 +9,17 @@ const LOG_TAIL_CHARS = 600;
 
 /** The part of Valhalla's interface that is used. Its own types are absent where it is. */
 export interface Router {
-  route(query: object): Promise<{ trip: { legs: { shape: string }[] } }>;
+  route(query: object): Promise<{ trip: { legs: RoutedLeg[] } }>;
   locate(
     query: object,
   ): Promise<{ edges: { correlated_lat: number; correlated_lon: number }[] | null }[]>;
   traceAttributes(query: object): Promise<{ edges: TracedEdge[] }>;
+}
+
+export interface RoutedLeg {
+  shape: string;
+  /** Kilometres, to the metre. */
+  summary: { length: number };
 }
 
 export interface TracedEdge {

@@ -2,18 +2,15 @@ import type { Map as MapLibre } from 'maplibre-gl';
 import { useEffect, useEffectEvent } from 'react';
 import { TILE_SIZE_PX } from '@/core/geo/mercator';
 import { useCanFetch, useMapLayers } from '@/hooks/useMapLayers';
-import { watchTileArrivals } from '@/services/tiles/TileViewService';
 import { useLayerStore } from '@/stores/layerStore';
 import { GRID_TILE_BASE64 } from '@/style/gridTile';
 import type { MapViewport } from '@/types/geo';
-import type { LayerTile, MapLayer } from '@/types/layers';
-import { hasStandIn, storedTilesUrl } from './webTileProtocol';
+import type { MapLayer } from '@/types/layers';
+import { storedTilesUrl } from './webTileProtocol';
 
 /** From the bottom up, beneath every other layer of the map. */
 const SLOTS = ['grid', 'base', 'overlay'] as const;
 type Slot = (typeof SLOTS)[number];
-/** Lets a stand-in finish loading, since MapLibre refreshes only tiles that have. */
-const REFRESH_MS = 300;
 
 function layerAbove(map: MapLibre, slot: Slot): string | undefined {
   const beneath: readonly string[] = SLOTS.slice(0, SLOTS.indexOf(slot));
@@ -55,20 +52,7 @@ function useRasterLayer(
     });
     const paint = { 'raster-opacity': currentOpacity(), 'raster-fade-duration': 0 };
     map.addLayer({ id: slot, type: 'raster', source: slot, paint }, layerAbove(map, slot));
-
-    let arrived: LayerTile[] = [];
-    let timer: ReturnType<typeof setTimeout> | undefined;
-    const stopWatching = watchTileArrivals((tile) => {
-      if (tile.layerId !== layer.id) return;
-      arrived.push(tile);
-      timer ??= setTimeout(() => {
-        map.refreshTiles(slot, arrived.filter(hasStandIn));
-        [arrived, timer] = [[], undefined];
-      }, REFRESH_MS);
-    });
     return () => {
-      stopWatching();
-      clearTimeout(timer);
       if (isAlive(map)) map.removeLayer(slot).removeSource(slot);
     };
   }, [map, slot, layer]);

@@ -1,30 +1,13 @@
 import { addProtocol } from 'maplibre-gl';
 import { TILE_SIZE_PX } from '@/core/geo/mercator';
-import { tileKey } from '@/core/tiles/grid';
 import { layerOf } from '@/services/tiles/CatalogueService';
 import { loadTile, type TilePicture } from '@/services/tiles/TileViewService';
-import type { LayerTile, TileAddress } from '@/types/layers';
+import type { TileAddress } from '@/types/layers';
 
 const PROTOCOL = 'stored';
-/** MapLibre asks again for an expired tile while it is in view, and forgets it once it is not. */
-const ASK_AGAIN = 'max-age=15';
-const WANTED_MS = 15_000;
+const WANTED_MS = 10_000;
 
 export const storedTilesUrl = (layerId: string) => `${PROTOCOL}://${layerId}/{z}/{x}/{y}`;
-
-/** When each stand-in stops waiting for its tile, oldest first. */
-const standIns = new Map<string, number>();
-
-export const hasStandIn = (tile: LayerTile) => standIns.has(tileKey(tile));
-
-function noteStandIn(tile: LayerTile): void {
-  standIns.delete(tileKey(tile));
-  standIns.set(tileKey(tile), Date.now() + WANTED_MS);
-  for (const [key, untilMs] of standIns) {
-    if (untilMs > Date.now()) break;
-    standIns.delete(key);
-  }
-}
 
 async function draw({ image, source }: TilePicture, tile: TileAddress): Promise<ImageBitmap> {
   if (!image) return createImageBitmap(new ImageData(1, 1));
@@ -44,14 +27,14 @@ addProtocol(PROTOCOL, async ({ url }, { signal }) => {
   const [layerId, z, x, y] = url.split('/').slice(2);
   const tile = { layerId: layerId!, z: Number(z), x: Number(x), y: Number(y) };
   const layer = layerOf(tile.layerId);
-  // Once answered, a request is never aborted, so it lapses by the time that it is made again.
+  // Once answered, a request is never aborted, so it lapses unless it is made again.
   const wantedUntilMs = Date.now() + WANTED_MS;
-  const picture = layer
+  const picture: TilePicture = layer
     ? await loadTile(layer, tile, () => !signal.aborted && Date.now() < wantedUntilMs)
-    : { image: null, source: tile, isProvisional: false };
-  if (picture.isProvisional) noteStandIn(tile);
+    : { image: null, source: tile };
   return {
     data: await draw(picture, tile),
-    cacheControl: picture.isProvisional ? ASK_AGAIN : undefined,
+    // MapLibre asks again for an expired tile while it is in view, and forgets it once it is not.
+    cacheControl: picture.askAgainInS ? `max-age=${picture.askAgainInS}` : undefined,
   };
 });

@@ -78,7 +78,6 @@ export function RegionCard({ region, onShow }: RegionCardProps) {
           <Text style={text.label} numberOfLines={2}>
             {name}
           </Text>
-          <Text style={text.note}>{`${titles.join(' + ')} · zoom ${minZoom}–${maxZoom}`}</Text>
         </Pressable>
         {isDone ? (
           <IconButton
@@ -104,6 +103,7 @@ export function RegionCard({ region, onShow }: RegionCardProps) {
         />
       </View>
       <View style={styles.body}>
+        <Text style={text.note}>{`${titles.join(' + ')} · zoom ${minZoom}–${maxZoom}`}</Text>
         {(!isDone || isChecking) && (
           <View
             accessible
@@ -146,13 +146,11 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderColor: colors.line,
     paddingLeft: space.m,
-    paddingTop: space.s,
     paddingBottom: space.m,
-    gap: space.xs,
   },
   row: { flexDirection: 'row', alignItems: 'flex-start' },
   words: { flex: 1, minHeight: sizes.touch, justifyContent: 'center' },
-  body: { paddingRight: space.m, gap: space.s },
+  body: { paddingRight: space.m, gap: space.xs },
   track: { height: 6, borderRadius: 3, backgroundColor: colors.line, overflow: 'hidden' },
   bar: { height: '100%', backgroundColor: colors.blue },
   idle: { backgroundColor: colors.grey },

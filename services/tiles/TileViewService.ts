@@ -11,6 +11,7 @@ import type { TileRow } from './tileRows';
 
 /** How long a browser waits for a tile before it enlarges a stored one meanwhile. */
 const PATIENCE_MS = 1500;
+const ASK_AGAIN_S = { whileUnderWay: 1, afterFailure: 15 };
 
 function mayFetch(layer: MapLayer, tile: TileAddress, stored: TileRow | undefined): boolean {
   if (!useConnectionStore.getState().isOnline || !reaches(layer, tileBounds(tile))) return false;
@@ -50,8 +51,8 @@ export interface TilePicture {
   image: Uint8Array | null;
   /** The tile that the image is of: the one asked for, or one above it. */
   source: TileAddress;
-  /** The tile itself may still arrive. */
-  isProvisional: boolean;
+  /** Set while the tile itself may still come. */
+  askAgainInS?: number;
 }
 
 /** For the browser's map: the best that can be shown in a tile's place without a long wait. */
@@ -62,16 +63,24 @@ export async function loadTile(
 ): Promise<TilePicture> {
   const tile = { ...address, layerId: layer.id };
   const { stored, image: arrival } = await view(layer, tile, isWanted);
-  const image = stored?.bytes
-    ? await tileStore.read(tile)
-    : await Promise.race([arrival, new Promise<null>((end) => setTimeout(end, PATIENCE_MS, null))]);
-  if (image) return { image, source: tile, isProvisional: false };
+  // Undefined while the request is still under way.
+  const arrivedWithin = (waitMs: number) =>
+    Promise.race([
+      arrival,
+      new Promise<undefined>((end) => setTimeout(() => end(undefined), waitMs)),
+    ]);
+  const image = stored?.bytes ? await tileStore.read(tile) : await arrivedWithin(PATIENCE_MS);
+  if (image) return { image, source: tile };
 
   const standIn = await tileStore.findStandIn(tile);
+  const lateImage = await arrivedWithin(0);
+  if (lateImage) return { image: lateImage, source: tile };
+  const mayCome = !stored && reaches(layer, tileBounds(tile));
+  const askAgainInS = ASK_AGAIN_S[lateImage === null ? 'afterFailure' : 'whileUnderWay'];
   return {
     image: standIn ? await tileStore.read(standIn) : null,
     source: standIn ?? tile,
-    isProvisional: !stored && reaches(layer, tileBounds(tile)),
+    askAgainInS: mayCome ? askAgainInS : undefined,
   };
 }
 

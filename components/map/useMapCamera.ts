@@ -11,6 +11,10 @@ import type { Camera, MapViewport } from '@/types/geo';
 import type { MapTarget } from '@/types/map';
 import type { RendererHandle } from './rendererContract';
 
+// Room for the buttons and the scale bar, beyond the margin that every fit has.
+const BUTTONS_PX = 36;
+const SCALE_PX = 16;
+
 /**
  * Moves the camera to targets and reports where it is. The last target is kept in the clear as
  * drawers and cards come and go, until the user moves or taps the map.
@@ -18,9 +22,11 @@ import type { RendererHandle } from './rendererContract';
 export function useMapCamera(start: Camera, size: Size, padding: Padding, firstTarget?: MapTarget) {
   const renderer = useRef<RendererHandle>(null);
   const resolve = (target: MapTarget, from: Camera): Camera => {
-    if ('bounds' in target)
-      return clearOfPadding(cameraFitting(target.bounds, size, padding), padding);
     const { top, right, bottom, left } = padding;
+    if ('bounds' in target) {
+      const clear = { ...padding, right: right + BUTTONS_PX, bottom: bottom + SCALE_PX };
+      return clearOfPadding(cameraFitting(target.bounds, size, clear), clear);
+    }
     const center = target.center ?? positionAtOffset(from, (left - right) / 2, (top - bottom) / 2);
     const { zoom = from.zoom, headingDeg = from.headingDeg } = target;
     return clearOfPadding({ center, zoom, headingDeg }, padding);

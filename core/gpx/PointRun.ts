@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { isFarFuture } from '@/core/sync/recordRules';
 import type { RoutePoint } from '@/types/records';
 import type { GpxLosses } from './content';
 import { attributeOf, textOf, type XmlElement } from './xml';
@@ -20,7 +21,7 @@ function readNumber(text: string): number {
 }
 
 /** A time with no zone is UTC, as GPX defines it. */
-export function readTime(text: string): string | undefined {
+function readTime(text: string): string | undefined {
   if (text.length > MAX_TIME_CHARS) return undefined;
   if (STORED_TIME.test(text)) return text;
   const parts = LOOSE_TIME.exec(text);
@@ -51,7 +52,7 @@ export class PointRun implements GpxLosses {
     }
     if (time) {
       const t = readTime(time);
-      if (t) point.t = t;
+      if (t && !isFarFuture(t)) point.t = t;
       else this.skippedTimes++;
     }
     this.points.push(point);

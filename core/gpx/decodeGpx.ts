@@ -37,8 +37,7 @@ function rootName(text: string): string | undefined {
 }
 
 /** The text of a GPX file, judged by its content alone. */
-export function decodeGpx(bytes: Uint8Array): string {
-  checkGpxSize(bytes.length);
+export function gpxText(bytes: Uint8Array): string {
   const text = new TextDecoder(getEncoding(bytes, { defaultEncoding: 'utf-8' })).decode(bytes);
   if (!/\S/.test(text)) throw new GpxError('This file is empty.');
   if (/^([^:]+:)?gpx$/.test(rootName(text) ?? '')) return text;
@@ -50,4 +49,10 @@ export function decodeGpx(bytes: Uint8Array): string {
       ? `This is ${format}, not GPX. Export or download the track as GPX and try again.`
       : 'This is not a GPX file: it does not start with a <gpx> element.',
   );
+}
+
+/** The text of a GPX file that is small enough to import. */
+export function decodeGpx(bytes: Uint8Array): string {
+  checkGpxSize(bytes.length);
+  return gpxText(bytes);
 }

@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { finish } from '@/core/steps';
+import { faultOf } from '@/core/sync/recordRules';
 import { gpxDocument, longHikeGpx, ONE_TRACK_TWO_WAYPOINTS } from '@/e2e/support/gpxFiles';
 import { seededRandom } from '@/e2e/support/random';
 import { markerSchema, routeSchema } from '@/types/records';
@@ -165,6 +166,7 @@ test('10,000 mutated files are refused with a message, or read as the full parse
       outcomeOf(() => fullParse(bytes.toString().replace(/[^>]*$/, ''))),
     );
     if (content.line) lineFields.parse({ ...content.line, name: content.line.name ?? 'Unnamed' });
+    if (content.line) expect(faultOf({ kind: 'route', record: content.line } as any)).toBeNull();
     for (const waypoint of content.waypoints)
       markerFields.parse({ ...waypoint, name: waypoint.name ?? 'Unnamed' });
   }

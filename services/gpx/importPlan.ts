@@ -31,7 +31,7 @@ function omissionsOf(content: GpxContent, knownMarkers: number): string[] {
     [content.skippedRoutes, 'other route', 'only the first track or route is imported'],
     [content.skippedPoints, 'point', 'impossible or missing coordinates'],
     [content.skippedHeights, 'height', 'unreadable or impossible'],
-    [content.skippedTimes, 'timestamp', 'unreadable'],
+    [content.skippedTimes, 'timestamp', 'unreadable or impossible'],
     [knownMarkers, 'waypoint', 'already among your markers'],
   ];
   return sentences

@@ -9,6 +9,8 @@ const PAIR_OR_UNSTORABLE = /([\ud800-\udbff][\udc00-\udfff])|[\0\ud800-\udfff]/g
 const MAX_HEIGHT_M = 100_000;
 /** Compared as text. It spares the dates that GPS units give after a week-number rollover. */
 const FIRST_IMPOSSIBLE_YEAR = '2200';
+/** Some languages write "no time" as the year 1, which as `deletedAt` would delete the record. */
+const FIRST_EDIT_YEAR = '1900';
 const MAX_DURATION_S = 10 * 366 * 24 * 3600;
 
 /** Without NUL, which cuts text short in SQLite, and half pairs, which no encoder accepts. */
@@ -28,6 +30,10 @@ export function faultOf({ kind, record }: KindAndRecord): string | null {
     if (typeof value === 'string' && storableText(value) !== value) {
       return `${field}: It holds a character that cannot be stored.`;
     }
+  }
+  for (const field of ['updatedAt', 'deletedAt'] as const) {
+    const time = record[field];
+    if (time && time < FIRST_EDIT_YEAR) return `${field}: It is too far in the past.`;
   }
   if (kind === 'polygon') return polygonProblem(record.vertices);
   if (kind === 'marker') return faultOfPoint(record);
@@ -60,7 +66,9 @@ function faultOfPoint({ ele, t }: RoutePoint): string | null {
   return isFarFuture(t) ? 't: It is too far in the future.' : null;
 }
 
-const isFarFuture = (time: string | null | undefined) => (time ?? '') >= FIRST_IMPOSSIBLE_YEAR;
+export function isFarFuture(time: string | null | undefined): boolean {
+  return (time ?? '') >= FIRST_IMPOSSIBLE_YEAR;
+}
 
 function risesBelow(indexes: readonly number[], limit: number, leastStep: number): boolean {
   return indexes.every(

@@ -35,9 +35,10 @@ export const searchQuerySchema = z.object({
   q: z.string().max(SEARCH_MAX_CHARS),
   near: z
     .string()
-    .transform((text) => text.split(','))
-    .pipe(z.tuple([latTextSchema, lonTextSchema]))
-    .transform(([lat, lon]) => ({ lat, lon }))
+    .regex(/^([^,]+,[^,]+)?$/, 'Give it as LAT,LON.')
+    .transform((text) => (text ? text.split(',') : undefined))
+    .pipe(z.tuple([latTextSchema, lonTextSchema]).optional())
+    .transform((pair) => pair && { lat: pair[0], lon: pair[1] })
     .optional(),
 });
 export const searchReplySchema = z.object({ results: z.array(foundPlaceSchema) });

@@ -11,14 +11,24 @@ import { reportedHeightM } from './reportedHeight';
 export function elevationRoutes(app: Api, currentTerrain: () => Terrain): void {
   app.get(
     '/elevation',
-    { schema: { querystring: elevationQuerySchema, response: { 200: elevationReplySchema } } },
+    {
+      schema: {
+        summary: 'The height of a point, null where unknown',
+        querystring: elevationQuerySchema,
+        response: { 200: elevationReplySchema },
+      },
+    },
     async ({ query }) => ({ ele: reportedHeightM(currentTerrain(), query) }),
   );
 
   app.post(
     '/elevation',
     {
-      schema: { body: elevationsRequestSchema, response: { 200: elevationsReplySchema } },
+      schema: {
+        summary: 'The heights of many points',
+        body: elevationsRequestSchema,
+        response: { 200: elevationsReplySchema },
+      },
       config: { rateLimit: { max: 1200, timeWindow: '1 minute' } },
     },
     async ({ body }) => {

@@ -46,7 +46,6 @@ async function indexRegion(db: Db, region: Region, signal: AbortSignal): Promise
     .onConflict((conflict) => conflict.column('revision').doUpdateSet({ revision }))
     .returningAll()
     .executeTakeFirstOrThrow();
-  if (set.indexed_count === region.placeCount) return;
   let offset = 0;
   for await (const places of readPlaces(regionPart(region, 'places'), BATCH_PLACES)) {
     signal.throwIfAborted();
@@ -56,18 +55,28 @@ async function indexRegion(db: Db, region: Region, signal: AbortSignal): Promise
   await sql`analyze place_terms, place_words`.execute(db);
 }
 
-/**
- * Makes the index hold the places of these regions and no others. It carries on where it was
- * interrupted, and an old revision keeps answering until the new one is in.
- */
+const listSets = (db: Db) => db.selectFrom('place_sets').selectAll().execute();
+
+/** Adds what the index lacks of these regions, carrying on where it was interrupted. */
+export async function fillPlaceIndex(
+  db: Db,
+  regions: Region[],
+  signal: AbortSignal,
+): Promise<void> {
+  const counts = new Map((await listSets(db)).map((set) => [set.revision, set.indexed_count]));
+  for (const region of regions) {
+    if (counts.get(region.revision) !== region.placeCount) await indexRegion(db, region, signal);
+  }
+}
+
+/** Leaves these regions and no others. An old revision keeps answering until the new one is in. */
 export async function updatePlaceIndex(
   db: Db,
   regions: Region[],
   signal: AbortSignal,
 ): Promise<void> {
-  for (const region of regions) await indexRegion(db, region, signal);
-  const sets = await db.selectFrom('place_sets').select(['id', 'revision']).execute();
-  for (const { id, revision } of sets) {
+  await fillPlaceIndex(db, regions, signal);
+  for (const { id, revision } of await listSets(db)) {
     if (regions.some((region) => region.revision === revision)) continue;
     await db.transaction().execute(async (transaction) => {
       await transaction.deleteFrom('place_sets').where('id', '=', id).execute();

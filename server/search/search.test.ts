@@ -2,7 +2,7 @@ import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import fc from 'fast-check';
-import { afterAll, beforeAll, describe, expect, test } from 'vitest';
+import { afterAll, beforeAll, describe, expect, test, vi } from 'vitest';
 import { startStandIn, type StandIn } from '@/e2e/support/standIn';
 import { ENGINES } from '@/e2e/support/testDatabase';
 import { writeTinyRegion } from '@/e2e/support/tinyRegion';
@@ -71,6 +71,7 @@ afterAll(() => rmSync(scratch, { recursive: true }));
 describe.each(ENGINES)('GET /search on %s', (engine) => {
   let server: StandIn;
   beforeAll(async () => {
+    vi.useFakeTimers({ toFake: ['setInterval', 'clearInterval'] });
     server = await startStandIn({ DATA_DIR: dataDir }, engine);
     // Beside the server's own indexing, as a second instance would.
     await updatePlaceIndex(
@@ -79,7 +80,7 @@ describe.each(ENGINES)('GET /search on %s', (engine) => {
       new AbortController().signal,
     );
   });
-  afterAll(() => server.stop());
+  afterAll(() => server.stop().finally(vi.useRealTimers));
 
   const search = async (q: string, near?: string) =>
     (await server.call('GET', `/search?${new URLSearchParams({ q, ...(near && { near }) })}`)).body
@@ -145,6 +146,19 @@ describe.each(ENGINES)('GET /search on %s', (engine) => {
     const isAnswered = async (query) =>
       Array.isArray(await searchPlaces(server.context.db, `ordino${query}`, { lat: 90, lon: 180 }));
     await fc.assert(fc.asyncProperty(anyText, isAnswered), { seed: 8, numRuns: 40 });
+  });
+
+  test('an empty `near` is none, and a wrong one is named', async () => {
+    const searchNear = (near) => server.call('GET', `/search?q=ordino&near=${near}`);
+    expect((await searchNear('')).body.results[0].name).toBe('Ordino');
+    expect((await searchNear('42')).body.error.message).toBe('near: Give it as LAT,LON.');
+    expect((await searchNear('91,0')).status).toBe(400);
+  });
+
+  test('the places come back after a server with no regions has emptied the index', async () => {
+    await updatePlaceIndex(server.context.db, [], new AbortController().signal);
+    vi.advanceTimersByTime(10_000);
+    expect((await search('ordino'))[0].name).toBe('Ordino');
   });
 });
 

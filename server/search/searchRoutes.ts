@@ -2,7 +2,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import type { Api, ServerContext } from '@/server/context';
 import type { Region, RegionList } from '@/server/regions/RegionList';
 import { searchQuerySchema, searchReplySchema } from '@/types/geoApi';
-import { updatePlaceIndex } from './placeIndex';
+import { fillPlaceIndex, updatePlaceIndex } from './placeIndex';
 import { searchPlaces } from './searchPlaces';
 
 /** A small region is indexed within this time. A large one answers with what is in so far. */
@@ -15,6 +15,8 @@ export function searchRoutes(app: Api, regions: RegionList, { db, closing }: Ser
   let worthWaitingFor: Promise<unknown> = Promise.resolve();
 
   async function update(): Promise<void> {
+    // A server that starts on this database with other regions takes ours out of the index.
+    if (regions.current() === indexed) await fillPlaceIndex(db, indexed, closing);
     for (let wanted; (wanted = regions.current()) !== indexed; indexed = wanted) {
       await updatePlaceIndex(db, wanted, closing);
     }
@@ -40,7 +42,11 @@ export function searchRoutes(app: Api, regions: RegionList, { db, closing }: Ser
   app.get(
     '/search',
     {
-      schema: { querystring: searchQuerySchema, response: { 200: searchReplySchema } },
+      schema: {
+        summary: 'Find places by name',
+        querystring: searchQuerySchema,
+        response: { 200: searchReplySchema },
+      },
       config: { rateLimit: { max: 3000, timeWindow: '1 minute' } },
     },
     async ({ query }) => {

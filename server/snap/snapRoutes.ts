@@ -58,7 +58,11 @@ export function snapRoutes(app: Api, regions: RegionList, currentTerrain: () => 
   app.post(
     '/snap',
     {
-      schema: { body: snapRequestSchema, response: { 200: snapReplySchema } },
+      schema: {
+        summary: 'The way between two points along trails; 422 where there is none',
+        body: snapRequestSchema,
+        response: { 200: snapReplySchema },
+      },
       // The reply is our own, and checking its every point would cost as much as finding them.
       serializerCompiler: () => JSON.stringify,
       config: { rateLimit: { max: 3000, timeWindow: '1 minute' } },

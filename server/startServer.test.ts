@@ -66,6 +66,7 @@ describe('a running server', () => {
     [404, 'not_found', () => post(`${server.url}/library`, {})],
     [400, 'invalid_input', () => fetch(`${server.url}/tiles/%zz/1/1/1`)],
     [400, 'invalid_input', () => post(`${server.url}/auth/signin`, '{"email":')],
+    [400, 'invalid_input', () => post(`${server.url}/auth/signin`, '')],
     [400, 'invalid_input', () => post(`${server.url}/auth/magic-link`, {})],
     [401, 'not_signed_in', () => fetch(`${server.url}/me`)],
     [413, 'payload_too_large', () => post(`${server.url}/auth/signin`, `"${'x'.repeat(2 ** 20)}"`)],
@@ -84,6 +85,21 @@ describe('a running server', () => {
     );
     const { schema } = paths['/auth/signup'].post.requestBody.content['application/json'];
     expect(schema.properties.password).toMatchObject({ minLength: 8, maxLength: 256 });
+    const statusesOf = (operation) => Object.keys(operation.responses);
+    expect(statusesOf(paths['/me'].delete)).toEqual(['204', 'default']);
+    expect(statusesOf(paths['/files/{id}'].get)).toEqual(['200', 'default']);
+    const operations = Object.values(paths).flatMap((path) => Object.values(path));
+    expect(operations.filter(({ summary }) => !summary)).toEqual([]);
+  });
+
+  test.each([
+    ['POST', '/auth/signout'],
+    ['DELETE', '/me'],
+  ])('%s %s works for a client that names JSON and sends no body', async (method, route) => {
+    const { token } = await server.createAccount();
+    const headers = { 'content-type': 'application/json', authorization: `Bearer ${token}` };
+    expect((await fetch(server.url + route, { method, headers })).status).toBe(204);
+    expect((await server.call('GET', '/me', { token })).status).toBe(401);
   });
 
   test('logs routes, but no token, address or position', async () => {

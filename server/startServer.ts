@@ -14,6 +14,7 @@ import { openDatabase } from './database/openDatabase';
 import { tooManyRequests } from './errors';
 import { replyWithError } from './http/errorReplies';
 import { healthRoutes } from './http/healthRoutes';
+import { allowEmptyJsonBodies } from './http/jsonBodies';
 import { loggerOptions, logReply } from './http/logging';
 import { publishOpenApi } from './http/openApi';
 import { securityHeaders } from './http/securityHeaders';
@@ -116,6 +117,7 @@ async function addCommonBehaviour(app: Api, { settings, closing }: ServerContext
   app.setValidatorCompiler(validatorCompiler);
   app.setSerializerCompiler(serializerCompiler);
   app.setErrorHandler(replyWithError);
+  allowEmptyJsonBodies(app);
   app.addHook('onResponse', logReply);
   app.addHook('onSend', async (_request, reply) => {
     if (!reply.hasHeader('cache-control')) reply.header('cache-control', 'no-store');

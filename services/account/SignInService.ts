@@ -44,8 +44,8 @@ export function revokeToken(token: string): void {
 /** The account's library stays on the device, hidden, with whatever has not been sent. */
 export async function signOut(): Promise<void> {
   const session = currentSession();
-  await endSession();
   if (session) revokeToken(session.token);
+  await endSession();
 }
 
 export async function deleteAccount(userId: string): Promise<void> {
@@ -59,6 +59,5 @@ export async function deleteAccount(userId: string): Promise<void> {
     void refreshAccount();
     throw error;
   }
-  await endSession();
-  await eraseLibraryOf(userId);
+  await endSession().finally(() => eraseLibraryOf(userId));
 }

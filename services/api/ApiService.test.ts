@@ -1,6 +1,10 @@
 import { afterAll, beforeAll, beforeEach, expect, test, vi } from 'vitest';
 import { z } from 'zod';
+import { failureKindOf } from '@/core/sync/retry';
 import { startStandIn, type StandIn } from '@/e2e/support/standIn';
+import { secrets } from '@/platform/secrets';
+import { deleteAccount, signOut } from '@/services/account/SignInService';
+import { eraseLibraryOf } from '@/services/library/LibraryService';
 import { openScreen } from '@/services/navigation';
 import { useAccountStore } from '@/stores/accountStore';
 import { hidePaywall, usePaywallStore } from '@/stores/paywallStore';
@@ -20,6 +24,7 @@ const { address, memory } = vi.hoisted(() => ({
 vi.mock('@/platform/serverAddress', () => address);
 vi.mock('@/platform/keyValue', () => ({ keyValue: memory() }));
 vi.mock('@/platform/secrets', () => ({ secrets: memory() }));
+vi.mock('@/services/library/LibraryService', () => ({ eraseLibraryOf: vi.fn() }));
 vi.mock('@/services/navigation', () => ({ openScreen: vi.fn() }));
 
 let server: StandIn;
@@ -81,6 +86,32 @@ test('a late 401 for an earlier session, or one from a Wi-Fi portal, signs nobod
   await expect(request('/me')).rejects.toMatchObject({ isTemporary: true });
   expect(currentSession().userId).toBe(next.user.id);
   expect(openScreen).not.toHaveBeenCalled();
+});
+
+test.each([
+  [400, 'unreachable'],
+  [403, 'unreachable'],
+  [422, 'unreachable'],
+  [413, 'refused'],
+])('to sync, a %i that is not in the server’s words means %s', async (status, kind) => {
+  vi.spyOn(globalThis, 'fetch').mockResolvedValue(new Response('<h1>No</h1>', { status }));
+  expect(await request('/me').catch(failureKindOf)).toBe(kind);
+});
+
+test('a keychain that cannot forget the token does not keep the session alive', async () => {
+  const { token } = currentSession();
+  vi.spyOn(secrets, 'removeItem').mockRejectedValue(new Error('Locked'));
+  await expect(signOut()).rejects.toThrow('Locked');
+  await vi.waitFor(async () => {
+    expect((await server.call('GET', '/me', { token })).status).toBe(401);
+  }, 30_000);
+});
+
+test('nor does it leave a deleted account’s library on the device', async () => {
+  const { userId } = currentSession();
+  vi.spyOn(secrets, 'removeItem').mockRejectedValue(new Error('Locked'));
+  await expect(deleteAccount(userId)).rejects.toThrow('Locked');
+  expect(eraseLibraryOf).toHaveBeenCalledWith(userId);
 });
 
 test('a 403 on a gated action opens the paywall', async () => {

@@ -9,6 +9,7 @@ import { currentSession, expireSession } from './SessionService';
 export { ApiError };
 
 const DEADLINE_MS = 15_000;
+const TOO_LARGE_FOR_PROXY = 413;
 
 export interface RequestOptions<Reply> {
   method?: 'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE';
@@ -61,10 +62,10 @@ export async function request<Reply = void>(
   }
 
   const refusal = readJson(text, errorReplySchema)?.error;
-  // A gateway or a hut's Wi-Fi portal can answer 401 or 403 too, but not in our words.
+  // A gateway or a hut's Wi-Fi portal refuses too, but not in our words, and with no lasting verdict.
   if (!refusal) {
-    const portalStatus = status === 401 || status === 403 ? 0 : status;
-    throw new ApiError(portalStatus, 'bad_reply', `The server answered with error ${status}.`);
+    const lastingStatus = status === TOO_LARGE_FOR_PROXY ? status : 0;
+    throw new ApiError(lastingStatus, 'bad_reply', `The server answered with error ${status}.`);
   }
   if (status === 401 && session) expireSession(session);
   if (status === 403 && options.paywallTitle) {

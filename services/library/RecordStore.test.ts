@@ -8,6 +8,7 @@ import {
   sampleRoute,
   sampleTrack,
 } from '@/e2e/support/sampleRecords';
+import { loadDraft, storeDraft } from '@/services/planning/RouteDrafts';
 import { RecordStore } from './RecordStore';
 
 const WORLD = { s: -90, w: -180, n: 90, e: 180 };
@@ -133,4 +134,28 @@ test('an account that cannot be opened for writing still hides the one before', 
   opened.connection.pragma('query_only = ON');
   await expect(store.openFor(randomUUID())).rejects.toThrow();
   expect(await markerNames()).toEqual([]);
+});
+
+test('a route’s draft goes with the library: from the guest to one account, and to no other', async () => {
+  const [ann, bob] = [randomUUID(), randomUUID()];
+  const draft: any = { plan: { start: { lat: 42, lon: 1 } } };
+  const draftFor = (userId) => store.openFor(userId).then(() => loadDraft(opened.database));
+  await storeDraft(opened.database, draft);
+  expect(await draftFor(ann)).toEqual(draft);
+  expect([await draftFor(null), await draftFor(bob)]).toEqual([null, null]);
+  await storeDraft(opened.database, null);
+  expect(await draftFor(ann)).toEqual(draft);
+  await store.erase(ann);
+  expect(await draftFor(ann)).toBeNull();
+});
+
+test('what a guest made after a sign-out that could not be written joins the account', async () => {
+  const ann = randomUUID();
+  await store.openFor(ann);
+  opened.connection.pragma('query_only = ON');
+  await expect(store.openFor(null)).rejects.toThrow();
+  opened.connection.pragma('query_only = OFF');
+  await store.save([draftOf('marker', sampleMarker())]);
+  await store.openFor(ann);
+  expect(await markerNames()).toEqual(['Spring']);
 });

@@ -23,6 +23,7 @@ import {
 /** A background task has no account loaded, so the last one opened is kept in the database. */
 const OWNER = 'coalesce(?, (SELECT owner FROM library_state))';
 const SHOWN = `owner = ${OWNER} AND is_listed AND deleted_ms IS NULL`;
+const OWNED_TABLES = ['records', 'file_uploads', 'route_drafts', 'sync_cursors'];
 
 /** The records on this device, as the user whose library is open sees and edits them. */
 export class RecordStore {
@@ -151,18 +152,17 @@ export class RecordStore {
   openFor(userId: string | null): Promise<void> {
     const owner = (this.owner = userId ?? GUEST);
     return this.database.transaction(async (sql) => {
-      const [state] = await sql.all<{ owner: string }>('SELECT owner FROM library_state');
-      if (state!.owner === owner) return;
-      await sql.run('UPDATE library_state SET owner = ?', [owner]);
+      await sql.run('UPDATE library_state SET owner = ? WHERE owner != ?', [owner, owner]);
       if (owner === GUEST) return;
-      await sql.run('UPDATE OR REPLACE records SET owner = ? WHERE owner = ?', [owner, GUEST]);
-      await sql.run('UPDATE file_uploads SET owner = ? WHERE owner = ?', [owner, GUEST]);
+      for (const table of OWNED_TABLES) {
+        await sql.run(`UPDATE OR REPLACE ${table} SET owner = ? WHERE owner = ?`, [owner, GUEST]);
+      }
     });
   }
 
   erase(userId: string): Promise<void> {
     return this.database.transaction(async (sql) => {
-      for (const table of ['records', 'file_uploads', 'sync_cursors']) {
+      for (const table of OWNED_TABLES) {
         await sql.run(`DELETE FROM ${table} WHERE owner = ?`, [userId]);
       }
     });

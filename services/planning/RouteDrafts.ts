@@ -8,9 +8,11 @@ export interface RouteDraft {
 }
 
 const NEW_ROUTE = 'new';
+/** A draft belongs to the library that is open, as the route will. */
+const OWNER = '(SELECT owner FROM library_state)';
 
 export async function loadDraft(sql: Sql, routeId = NEW_ROUTE): Promise<RouteDraft | null> {
-  const query = 'SELECT content FROM route_drafts WHERE subject = ?';
+  const query = `SELECT content FROM route_drafts WHERE owner = ${OWNER} AND subject = ?`;
   const [row] = await sql.all<{ content: string }>(query, [routeId]);
   return row ? (JSON.parse(row.content) as RouteDraft) : null;
 }
@@ -21,6 +23,6 @@ export async function storeDraft(
   routeId = NEW_ROUTE,
 ): Promise<void> {
   await (draft
-    ? sql.run('INSERT OR REPLACE INTO route_drafts VALUES (?, ?)', [routeId, JSON.stringify(draft)])
-    : sql.run('DELETE FROM route_drafts WHERE subject = ?', [routeId]));
+    ? sql.run(`REPLACE INTO route_drafts VALUES (${OWNER}, ?, ?)`, [routeId, JSON.stringify(draft)])
+    : sql.run(`DELETE FROM route_drafts WHERE owner = ${OWNER} AND subject = ?`, [routeId]));
 }

@@ -1,5 +1,7 @@
 export const PLANNING_TABLES = `
   CREATE TABLE route_drafts (
-    subject TEXT PRIMARY KEY,
-    content TEXT NOT NULL
+    owner TEXT NOT NULL,
+    subject TEXT NOT NULL,
+    content TEXT NOT NULL,
+    PRIMARY KEY (owner, subject)
   )`;

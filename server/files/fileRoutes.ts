@@ -7,17 +7,11 @@ import { storableText } from '@/core/sync/recordRules';
 import { signedIn, userIdOf } from '@/server/accounts/sessions';
 import type { Api, ServerContext } from '@/server/context';
 import type { Db } from '@/server/database/types';
-import { HttpError, invalidInput, notFound } from '@/server/errors';
+import { HttpError, notFound } from '@/server/errors';
 import { fileNameSchema, storedFileSchema, type StoredFile } from '@/types/sync';
+import { readUpload } from './readUpload';
 
 const GPX_TYPE = 'application/gpx+xml';
-const FILE_TYPES = [
-  GPX_TYPE,
-  'application/xml',
-  'text/xml',
-  'text/plain',
-  'application/octet-stream',
-];
 /** Each file counts for at least this, which also bounds how many an account can list. */
 const LEAST_COUNTED_BYTES = 64 * 1024;
 const DESCRIBED = ['id', 'name', 'size', 'created_at'] as const;
@@ -25,16 +19,14 @@ const DESCRIBED = ['id', 'name', 'size', 'created_at'] as const;
 const params = z.object({ id: z.guid() });
 const uploadQuery = z.object({
   id: z.guid().optional().describe('Chosen by the caller, it makes a repeated upload harmless.'),
-  name: z.string().overwrite(storableText).pipe(fileNameSchema).default('track.gpx'),
+  name: z.string().overwrite(storableText).pipe(fileNameSchema).optional(),
 });
 
 export async function fileRoutes(app: Api, context: ServerContext): Promise<void> {
   const { db, now } = context;
   const onRequest = signedIn(context);
   app.removeAllContentTypeParsers();
-  app.addContentTypeParser(FILE_TYPES, { parseAs: 'buffer' }, (_request, body, done) =>
-    done(null, body),
-  );
+  app.addContentTypeParser('*', { parseAs: 'buffer' }, (_request, body, done) => done(null, body));
 
   app.post(
     '/files',
@@ -42,16 +34,14 @@ export async function fileRoutes(app: Api, context: ServerContext): Promise<void
       onRequest,
       bodyLimit: FILE_MAX_BYTES,
       schema: {
-        summary: `Store a GPX file, sent as the body with the type ${GPX_TYPE}`,
+        summary: 'Store a GPX file, sent as the body or as the file of a multipart form',
         querystring: uploadQuery,
         response: { 201: storedFileSchema },
       },
     },
     async (request, reply) => {
-      const { id = randomUUID(), name } = request.query;
-      const content = request.body;
-      if (!Buffer.isBuffer(content) || content.length === 0)
-        throw invalidInput('The file is empty.');
+      const { content, name: ownName } = await readUpload(request);
+      const { id = randomUUID(), name = ownName } = request.query;
       const file = { user_id: userIdOf(request), id, name, created_at: now(), content };
       return reply.code(201).send(await storeFile(db, file));
     },

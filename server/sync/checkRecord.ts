@@ -6,23 +6,28 @@ import { faultOf } from '@/core/sync/recordRules';
 import { invalidInput } from '@/server/errors';
 import type { KindAndRecord } from '@/types/library';
 import { recordSchemas, type RecordKind } from '@/types/records';
+import type { Writer } from './writeRecords';
 
 /** Long lists are checked a slice at a time, to stop at the first fault and let other requests by. */
 const SLICE_ITEMS = 5000;
 
-/** The record as it will be stored, owned by `userId`. Throws a 400 that names the field. */
+/** The record as it will be stored, owned by the writer. Throws a 400 that names the field. */
 export async function checkRecord(
   kind: RecordKind,
   sent: Record<string, unknown>,
-  userId: string,
+  { userId, nowMs }: Writer,
 ): Promise<KindAndRecord> {
   const schema: z.ZodObject = recordSchemas[kind];
   const fields: Record<string, unknown> = { ...sent, userId };
   if (typeof sent.id === 'string') fields.id = sent.id.toLowerCase();
   if (typeof sent.color === 'string') fields.color = sixDigitColor(sent.color);
+  // The data model gives a track no `updatedAt`, so one that comes without counts from its arrival.
+  if (kind === 'track') fields.updatedAt ??= new Date(nowMs).toISOString();
 
   const longLists: Record<string, unknown[]> = {};
   for (const [field, fieldSchema] of Object.entries(schema.shape)) {
+    // Null says "absent" too, for the fields that the app itself leaves out.
+    if (fields[field] === null && !fieldSchema.safeParse(null).success) delete fields[field];
     const list = fields[field];
     if (!Array.isArray(list) || list.length <= SLICE_ITEMS) continue;
     longLists[field] = await checkLongList(field, fieldSchema, list);

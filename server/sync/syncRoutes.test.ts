@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { sql } from 'kysely';
 import { afterAll, beforeAll, beforeEach, describe, expect, test } from 'vitest';
+import { GPX_MAX_BYTES } from '@/config/limits';
 import { ACCOUNT_MAX_RECORD_BYTES, RECORD_MAX_BYTES } from '@/config/sync';
 import {
   sampleMarker,
@@ -48,6 +49,25 @@ describe.each(ENGINES)('the sync API on %s', (engine) => {
     });
   });
 
+  test.each([
+    ['route', sampleRoute({ legs: null, segmentStarts: null }), { segmentStarts: [] }],
+    ['track', sampleTrack({ endedAt: null, elapsedS: null, descentM: null }), { endedAt: null }],
+    ['marker', sampleMarker({ ele: null, description: null }), { ele: null, description: '' }],
+    ['polygon', samplePolygon({ note: null, createdAt: null }), { note: null }],
+  ])('takes null for what a %s may leave out', async (kind, record, stored) => {
+    const { body } = await put(kind, { ...record, deletedAt: null });
+    expect(body.record).toMatchObject({ ...stored, deletedAt: null });
+  });
+
+  test('a track without updatedAt, as the data model has it, counts from its arrival', async () => {
+    const track = sampleTrack({ updatedAt: undefined });
+    const before = inMs(0);
+    expect((await put('track', track)).body.record.updatedAt >= before).toBe(true);
+    await server.advanceClock(1000);
+    await put('track', { ...track, name: 'Renamed' });
+    expect(namesIn(await changes())).toEqual(['Renamed']);
+  });
+
   test('reads other spellings of ids, colours and times', async () => {
     const { id, ...rest } = samplePolygon({
       color: '#f00',
@@ -67,6 +87,9 @@ describe.each(ENGINES)('the sync API on %s', (engine) => {
     ['marker', sampleMarker({ lat: 91 }), 'lat'],
     ['marker', sampleMarker({ color: 'url(x)' }), 'color'],
     ['marker', sampleMarker({ updatedAt: 'yesterday' }), 'updatedAt'],
+    ['marker', sampleMarker({ updatedAt: '0000-01-01T00:00:00+12:00' }), 'updatedAt'],
+    ['marker', sampleMarker({ deletedAt: '0001-01-01T00:00:00Z' }), 'deletedAt'],
+    ['marker', sampleMarker({ name: null }), 'name'],
     ['route', sampleRoute({ segmentStarts: [50, 20] }), 'segmentStarts'],
     ['route', sampleRoute({ segmentStarts: [20, 20] }), 'segmentStarts'],
     ['route', sampleRoute({ segmentStarts: [101] }), 'segmentStarts'],
@@ -295,9 +318,44 @@ describe.each(ENGINES)('the sync API on %s', (engine) => {
       expect((await call('GET', '/files')).body.files).toEqual([]);
     });
 
-    test('must not be empty or of another type', async () => {
-      expect((await upload({}, Buffer.alloc(0))).status).toBe(400);
-      expect((await upload({}, bytes, 'text/html')).status).toBe(415);
+    const postBody = (body) => send('/files', { method: 'POST', body });
+    const formOf = (...contents) => {
+      const form = new FormData();
+      form.append('note', 'Not a file');
+      for (const content of contents) form.append('file', new Blob([content]), 'Crête.gpx');
+      return form;
+    };
+
+    test.each([
+      ['no type', () => postBody(bytes), 'track.gpx'],
+      ['curl’s type', () => upload({}, bytes, 'application/x-www-form-urlencoded'), 'track.gpx'],
+      ['the type of JSON', () => upload({ name: 'a.gpx' }, bytes, 'application/json'), 'a.gpx'],
+      ['a multipart form', () => postBody(formOf(bytes)), 'Crête.gpx'],
+    ])('are taken with %s', async (_how, post, name) => {
+      const file = await (await post()).json();
+      expect(file).toMatchObject({ name, size: bytes.length });
+      expect(Buffer.from(await (await send(`/files/${file.id}`)).arrayBuffer())).toEqual(bytes);
+    });
+
+    test.each([
+      ['This file is empty', () => postBody(undefined)],
+      ['a web page', () => upload({}, Buffer.from('<html></html>'))],
+      ['a JSON', () => postBody(JSON.stringify({ content: '<gpx/>' }))],
+      ['a KML file', () => postBody(formOf('<kml></kml>'))],
+      ['Send one GPX file', () => postBody(formOf(bytes, bytes))],
+      ['The form cannot be read', () => upload({}, bytes, 'multipart/form-data; boundary=x')],
+    ])('are refused with “%s”', async (cause, post) => {
+      const reply = await post();
+      expect([reply.status, (await reply.json()).error.message]).toEqual([
+        400,
+        expect.stringContaining(cause),
+      ]);
+      expect((await call('GET', '/files')).body.files).toEqual([]);
+    });
+
+    test('may be larger than an import, as a long recording’s export is', async () => {
+      const large = Buffer.from(`<gpx>${' '.repeat(GPX_MAX_BYTES)}</gpx>`);
+      expect((await upload({}, large)).status).toBe(201);
     });
   });
 });

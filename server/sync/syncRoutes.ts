@@ -1,4 +1,4 @@
-import type { FastifyReply, FastifySchemaCompiler } from 'fastify';
+import type { FastifyReply, FastifyRequest, FastifySchemaCompiler } from 'fastify';
 import { validatorCompiler } from 'fastify-type-provider-zod';
 import { z } from 'zod';
 import { BATCH_MAX_RECORDS, MAX_WAIT_S, RECORD_MAX_BYTES } from '@/config/sync';
@@ -20,7 +20,7 @@ import { CHANGES_CHANNEL, ChangeSignals } from './ChangeSignals';
 import { checkRecord } from './checkRecord';
 import { schedulePurge } from './purge';
 import { CURSOR_PATTERN, readCursor, readPage } from './readChanges';
-import { writeRecords, type Written } from './writeRecords';
+import { writeRecords, type Writer, type Written } from './writeRecords';
 
 const deviceQuery = z.object({
   device: z.guid().optional().describe('Any id that the caller keeps while it runs.'),
@@ -111,6 +111,11 @@ async function readRoutes(app: Api, context: ServerContext): Promise<void> {
 function writeRoutes(app: Api, context: ServerContext): void {
   const { db, now } = context;
   const common = { onRequest: signedIn(context), bodyLimit: RECORD_MAX_BYTES };
+  const writerOf = (request: FastifyRequest, device?: string): Writer => ({
+    userId: userIdOf(request),
+    device,
+    nowMs: now().getTime(),
+  });
 
   for (const kind of RECORD_KINDS) {
     app.put(
@@ -129,10 +134,9 @@ function writeRoutes(app: Api, context: ServerContext): void {
       async (request, reply) => {
         const { id } = request.params;
         const { device } = request.query;
-        const userId = userIdOf(request);
-        const entry = await checkRecord(kind, { id, ...(request.body as object) }, userId);
+        const writer = writerOf(request, device);
+        const entry = await checkRecord(kind, { id, ...(request.body as object) }, writer);
         if (entry.record.id !== id) throw invalidInput('id: It differs from the one in the path.');
-        const writer = { userId, device, nowMs: now().getTime() };
         const [result] = await writeRecords(db, writer, [entry]);
         if (result instanceof HttpError) throw result;
         return sendJson(reply, resultJson(result!, device));
@@ -153,13 +157,12 @@ function writeRoutes(app: Api, context: ServerContext): void {
     },
     async (request, reply) => {
       const { device } = request.query;
-      const userId = userIdOf(request);
+      const writer = writerOf(request, device);
       const checked: (KindAndRecord | HttpError)[] = [];
       for (const { kind, record } of request.body.changes) {
-        checked.push(await checkRecord(kind, record, userId).catch(keepRefusal));
+        checked.push(await checkRecord(kind, record, writer).catch(keepRefusal));
       }
       const valid = checked.filter((entry): entry is KindAndRecord => 'kind' in entry);
-      const writer = { userId, device, nowMs: now().getTime() };
       const written = valid.length > 0 ? await writeRecords(db, writer, valid) : [];
       const results = checked.map((entry) =>
         resultJson('kind' in entry ? written.shift()! : entry, device),

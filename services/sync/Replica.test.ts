@@ -150,7 +150,7 @@ test('a deletion that was never sent outlives the purge', async () => {
 test('unsent edits and files wait for their own account, and go to no other', async () => {
   const device = openSyncDevice(server);
   await add(device, 'By the guest');
-  await device.store.addFile(crypto.randomUUID(), 'walk.gpx', new Uint8Array([60]));
+  await device.store.addFile(crypto.randomUUID(), 'walk.gpx', Buffer.from('<gpx/>'));
   await device.signIn(account);
   await device.store.openFor(null);
 

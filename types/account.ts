@@ -6,13 +6,17 @@ export const PASSWORD_MIN_CHARS = 8;
 const PASSWORD_MAX_CHARS = 256;
 export const LINK_LIFETIME_MINUTES = 15;
 
+const NOT_AN_ADDRESS = 'Enter an address such as name@example.com.';
+
+/** What a browser's email field takes, if its domain has a dot. */
 export const emailSchema = z
   .string()
   .trim()
   .toLowerCase()
   .min(1, 'Enter an email address.')
   .max(254, 'Use at most 254 characters.')
-  .pipe(z.email('Enter an address such as name@example.com.'));
+  .pipe(z.email({ pattern: z.regexes.html5Email, error: NOT_AN_ADDRESS, abort: true }))
+  .refine((address) => /@.*\./.test(address), NOT_AN_ADDRESS);
 
 const password = z
   .string()

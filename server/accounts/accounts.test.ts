@@ -77,6 +77,8 @@ describe.each(ENGINES)('on %s', (engine) => {
       [{}],
       [null],
       [{ email: 'no-at-sign', password }],
+      [{ email: 'ada@example', password }],
+      [{ email: 'a@example.com, b@example.com', password }],
       [{ email: 'a@example.com\r\nBcc: b@example.com', password }],
       [{ email: 'a\u0000@example.com', password }],
       [{ email: `${'a'.repeat(250)}@example.com`, password }],
@@ -89,6 +91,13 @@ describe.each(ENGINES)('on %s', (engine) => {
         body: { error: { code: 'invalid_input' } },
       });
     });
+
+    test.each(['r&d@example.com', 'olga@xn--e1afmkfd.xn--p1ai'])(
+      '%s is an address',
+      async (email) => {
+        expect((await post('/auth/signup', { email, password })).body.user.email).toBe(email);
+      },
+    );
 
     test('guesses are limited, even made at once, and the limit lifts', async () => {
       const account = await server.createAccount();

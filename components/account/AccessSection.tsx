@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { Button } from '@/components/ui/Button';
 import { Section } from '@/components/ui/Page';
+import { ensureNoOuting } from '@/services/account/OutingService';
 import { deleteAccount, signOut } from '@/services/account/SignInService';
 import { confirm, notify, notifyFailure } from '@/stores/feedbackStore';
 import { usePasswordDialogStore } from '@/stores/signInLinkStore';
@@ -10,6 +11,7 @@ import { PasswordDialog } from './PasswordDialog';
 const showPasswordDialog = (isOpen: boolean) => usePasswordDialogStore.setState({ isOpen });
 
 async function askToSignOut() {
+  if (!(await ensureNoOuting())) return;
   const isSure = await confirm({
     title: 'Sign out?',
     message:
@@ -28,6 +30,7 @@ export function AccessSection({ user }: AccessSectionProps) {
   const [isDeleting, setIsDeleting] = useState(false);
 
   async function askToDelete() {
+    if (!(await ensureNoOuting())) return;
     const isSure = await confirm({
       title: 'Delete your account?',
       message: `This erases ${user.email} with its plan, routes, tracks, markers, polygons and files, on the server and on this device. It cannot be undone. A subscription bought in an app store must be cancelled there.`,

@@ -5,6 +5,7 @@ import {
   userOnServer,
   YEAR_AND_A_DAY_MS,
 } from '@/e2e/support/accountSteps';
+import { sampleRoute } from '@/e2e/support/sampleRecords';
 import { setAppState } from './fakes/appState';
 import { storage } from './fakes/asyncStorage';
 import { openLink } from './fakes/linking';
@@ -168,6 +169,31 @@ test('a 401 leads to sign-in and keeps local data; deleting the account erases i
   )) {
     expect(JSON.stringify(await database.all(`SELECT * FROM ${name}`))).not.toContain('Spring');
   }
+});
+
+test('a recording or a followed line is not left behind for the next account', async () => {
+  const app = await rig.launchSignedIn();
+  const route = sampleRoute();
+  await rig.server.call('PUT', `/routes/${route.id}`, { token: app.account.token, body: route });
+  await app.tap('Library');
+  await app.tap(/^Ridge/);
+  await app.tap('Follow');
+  await app.tap('Start');
+  await app.see('Waiting for GPS');
+  require('@/services/navigation').openScreen('Tabs', { screen: 'Account' });
+  await app.tap('Delete account');
+  await app.see('Stop following first');
+  await app.tap('Cancel');
+
+  await app.tap('Record');
+  await app.tap('Start');
+  await app.see('Pause');
+  await app.tap('Account');
+  await app.tap('Sign out');
+  await app.see('Save or discard your recording first');
+  await app.tap('Show it');
+  await app.see('Pause');
+  expect(savedSession().userId).toBe(app.account.user.id);
 });
 
 test('a keychain that cannot be read yet signs nobody out', async () => {

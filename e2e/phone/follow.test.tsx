@@ -178,3 +178,25 @@ test('a recording starts with the Follow and stops from it, and silence is shown
   await app.tap('Show guidance');
   await app.see('Remaining: 2.50 km');
 });
+
+test.each([
+  ['Start and record', 'goes on for the recording', true],
+  ['Start', 'stops', false],
+])('after %s and a kill, the GPS %s on arrival', async (button, _, isRunning) => {
+  const app = await openRoute(
+    lineThrough([
+      [0, 0],
+      [500, 0],
+    ]),
+  );
+  await app.tap(button);
+  await app.see(isRunning ? 'Stop recording' : 'Waiting for GPS');
+  await app.waitFor(() => expect(notifications.permission).toBe('granted'));
+  setAppState('background');
+  await go([0, 0], [200, 0]);
+
+  await rig.launchHeadless();
+  await go([200, 0], [500, 0]);
+  expect(shown()).toMatchObject([{ title: 'You have arrived' }]);
+  expect(gps.device.isTaskRunning).toBe(isRunning);
+});

@@ -34,11 +34,20 @@ const changes = new PQueue({ concurrency: 1 });
 let isLoaded = false;
 let letScreenSleep: (() => void) | undefined;
 
+async function load(): Promise<void> {
+  try {
+    useFollowStore.setState({ following: await store.load() });
+    isLoaded = true;
+  } finally {
+    const { following } = useFollowStore.getState();
+    if (!following || following.session.progress.hasArrived) await releaseTracking('following');
+  }
+}
+
 /** Runs one change at a time on what is under way, read from disk in a fresh process. */
 function change<Result>(job: (following: Following | null) => Promise<Result>): Promise<Result> {
   return changes.add(async () => {
-    if (!isLoaded) useFollowStore.setState({ following: await store.load() });
-    isLoaded = true;
+    if (!isLoaded) await load();
     return job(useFollowStore.getState().following);
   });
 }

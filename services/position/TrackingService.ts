@@ -10,6 +10,8 @@ import { resetGpsClock } from './gpsClock';
 type Holder = 'recording' | 'following';
 
 const holders = new Set<Holder>();
+/** Jobs that have not said yet, in this process, that they can do without the task. */
+const claimants = new Set<Holder>(['recording', 'following']);
 const changes = new PQueue({ concurrency: 1 });
 let unwatchFront: Unwatch | undefined;
 
@@ -20,7 +22,10 @@ export function isTrackingHeld(): boolean {
 /** Starts, restarts or stops the task to suit its holders. A failure shows in the position store. */
 export function renewTracking(): Promise<void> {
   return changes.add(async () => {
-    const isWanted = isTrackingHeld() && !useSimulationStore.getState().isOn;
+    const isSimulating = useSimulationStore.getState().isOn;
+    // The task outlives the process, so it may be running for a job that holds nothing here.
+    if (!isTrackingHeld() && claimants.size > 0 && !isSimulating) return;
+    const isWanted = isTrackingHeld() && !isSimulating;
     try {
       await (isWanted ? startTrackingTask() : stopTrackingTask());
       usePositionStore.setState({ trackingError: null });
@@ -34,18 +39,21 @@ export function renewTracking(): Promise<void> {
 /** Keeps fixes coming, with the screen locked too, until the holder releases. */
 export function holdTracking(holder: Holder): Promise<void> {
   holders.add(holder);
+  claimants.add(holder);
   // A task that the system has stopped still counts as registered, so each return restarts it.
   unwatchFront ??= watchInFront((inFront) => inFront && void renewTracking());
   return renewTracking();
 }
 
+/** The task stops once both jobs have released it, whether or not they held it in this process. */
 export function releaseTracking(holder: Holder): Promise<void> {
+  claimants.delete(holder);
   if (holders.delete(holder) && holders.size === 0) {
     unwatchFront?.();
     unwatchFront = undefined;
     // A simulated walk ends with the last job that it fed.
     useSimulationStore.setState({ isOn: false });
-    resetGpsClock();
+    if (claimants.size === 0) resetGpsClock();
   }
-  return holders.size === 0 ? renewTracking() : Promise.resolve();
+  return claimants.size === 0 ? renewTracking() : Promise.resolve();
 }

@@ -56,6 +56,7 @@ async function open(): Promise<Recording | null> {
   if (recording !== undefined) return recording;
   recording = await Recording.reopen(database);
   const status = recording?.status;
+  if (!status || status.state === 'stopped') await releaseTracking('recording');
   if (
     recording &&
     status?.state === 'recording' &&
@@ -175,10 +176,8 @@ async function restore(): Promise<void> {
     await runPaced(eachBatch(await current.readPoints(), (points) => track.add(points)));
     liveTrack = track;
     publish();
+    await suitTracking();
   }
-  // With no recording, this stops a task that a kill left behind. In the background that could
-  // be the task that iOS has just relaunched the app for, on behalf of guidance.
-  if (current || isInFront()) await suitTracking();
 }
 
 async function offerUnfinished(): Promise<void> {

@@ -11,6 +11,12 @@ const TASK_NAME = 'outdoor-gps-tracking';
 // "Every 2 s or 5 m" cannot be asked of either system, so every fix is taken and thinned later.
 const EVERY_FIX = { accuracy: Location.Accuracy.Highest, timeInterval: 1000, distanceInterval: 0 };
 
+/** The task and the watch get the same fixes within moments of each other. */
+const STREAMS_APART_MS = 10_000;
+
+let newestTaskFixMs = -Infinity;
+let standInForTask: ((fix: Fix) => void) | undefined;
+
 function toFix({ coords, timestamp }: Location.LocationObject): Fix {
   // Both systems mark an unknown value with an accuracy of zero or less.
   const isKnown = (accuracy: number | null): accuracy is number => (accuracy ?? 0) > 0;
@@ -25,16 +31,21 @@ function toFix({ coords, timestamp }: Location.LocationObject): Fix {
 
 /** Fixes for the dot on the map. They stop while the app is not in front. */
 export async function watchPosition(listener: (fix: Fix) => void): Promise<Unwatch> {
-  const report = async (location: Location.LocationObject) => {
+  const read = async (location: Location.LocationObject) => {
     const fix = toFix(location);
     // This is the one stream that iOS gives above sea level already.
-    listener(Platform.OS === 'ios' ? fix : await toSeaLevel(fix));
+    return Platform.OS === 'ios' ? fix : toSeaLevel(fix);
   };
   const lastKnown = await Location.getLastKnownPositionAsync({ maxAge: 60_000 });
-  if (lastKnown) await report(lastKnown);
+  if (lastKnown) listener(await read(lastKnown));
   const watch = await Location.watchPositionAsync(
     { ...EVERY_FIX, mayShowUserSettingsDialog: false },
-    report,
+    async (location) => {
+      const fix = await read(location);
+      listener(fix);
+      if (Platform.OS === 'android' && fix.t < newestTaskFixMs - STREAMS_APART_MS)
+        standInForTask?.(fix);
+    },
   );
   return () => watch.remove();
 }
@@ -46,8 +57,16 @@ export async function watchHeading(listener: (headingDeg: number) => void): Prom
   return () => watch.remove();
 }
 
-/** Call while the entry file loads: the system unregisters a task that it finds undefined. */
-export function defineTrackingTask(receive: (fixes: Fix[]) => Promise<void>): void {
+/**
+ * Call while the entry file loads: the system unregisters a task that it finds undefined.
+ *
+ * For the life of its process, Android gives the task no fix dated before one that it has given.
+ * So once the clock is set back, the watch stands in for it, which works only with the app in front.
+ */
+export function defineTrackingTask(
+  receive: (fixes: Fix[], isFrontOnly?: boolean) => Promise<void>,
+): void {
+  standInForTask = (fix) => void receive([fix], true);
   TaskManager.defineTask<{ locations: Location.LocationObject[] } | null>(
     TASK_NAME,
     async ({ data }) => {
@@ -55,6 +74,7 @@ export function defineTrackingTask(receive: (fixes: Fix[]) => Promise<void>): vo
       if (!data) return;
       const fixes: Fix[] = [];
       for (const location of data.locations) fixes.push(await toSeaLevel(toFix(location)));
+      newestTaskFixMs = fixes.at(-1)?.t ?? newestTaskFixMs;
       await receive(fixes);
     },
   );

@@ -10,6 +10,8 @@ interface Position {
   access: LocationAccess | null;
   /** Why the system would not start the tracking task. */
   trackingError: string | null;
+  /** The clock was set back, and no fixes come behind a locked screen until it has caught up. */
+  isFrontOnly: boolean;
 }
 
 export const usePositionStore = create<Position>(() => ({
@@ -17,4 +19,5 @@ export const usePositionStore = create<Position>(() => ({
   headingDeg: null,
   access: null,
   trackingError: null,
+  isFrontOnly: false,
 }));

@@ -28,6 +28,7 @@ interface RecordingProps {
 export function LocationWarning() {
   const access = usePositionStore((position) => position.access);
   const trackingError = usePositionStore((position) => position.trackingError);
+  const isFrontOnly = usePositionStore((position) => position.isFrontOnly);
   const isSimulating = useSimulationStore(({ isOn }) => isOn);
   const obstacle = access && obstacleOf(access);
   if (isSimulating) return null;
@@ -41,6 +42,15 @@ export function LocationWarning() {
         tone="danger"
         message={`${obstacle.title}. ${obstacle.message}`}
         action={action}
+      />
+    );
+  }
+  if (isFrontOnly) {
+    return (
+      <Strip
+        isFloating
+        tone="danger"
+        message="The clock was set back, so GPS stops when you lock the screen or leave the app. Restart the phone to mend this: a recording is kept."
       />
     );
   }

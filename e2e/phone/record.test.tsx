@@ -1,3 +1,4 @@
+import { Platform } from 'react-native';
 import { offset, stand, TRAILHEAD, walk, withNoise } from '@/e2e/support/walks';
 import type { Fix } from '@/types/geo';
 import { setAppState } from './fakes/appState';
@@ -191,8 +192,9 @@ test('a clock set back, with the app running or dead, costs neither distance nor
   await start(app);
   await travel(north(0, 240));
   skippedMs -= 3_600_000;
-  await travel(north(240, 480), 4);
+  await travel(north(240, 480), 1);
   await app.see(/^Distance: 4[78]\d m$/);
+  await (Platform.OS === 'android' ? app.see : app.seeNo)(/^The clock was set back/);
   await rig.launchHeadless();
   await travel(north(480, 600), 4);
   await rig.kill();

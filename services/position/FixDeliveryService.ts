@@ -3,6 +3,7 @@ import { defineTrackingTask } from '@/platform/location';
 import { followFixes } from '@/services/following/FollowService';
 import { recordFixes } from '@/services/recording/RecordingService';
 import { persistedStoresLoaded } from '@/stores/persisted';
+import { usePositionStore } from '@/stores/positionStore';
 import type { Fix } from '@/types/geo';
 import { gathering } from './gathering';
 import { admitDeviceFixes, showFix } from './PositionService';
@@ -20,7 +21,8 @@ export async function deliverFixes(fixes: Fix[]): Promise<void> {
   }
 }
 
-defineTrackingTask(async (fixes) => {
+defineTrackingTask(async (fixes, isFrontOnly = false) => {
+  usePositionStore.setState({ isFrontOnly });
   // The task may have started the app a moment ago, and fixes are dated by a stored clock.
   await persistedStoresLoaded();
   await deliverFixes(admitDeviceFixes(fixes));

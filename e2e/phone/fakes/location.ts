@@ -1,5 +1,4 @@
-// Stands in for both expo-location and expo-task-manager, and behaves as their native source does,
-// with the patch that lets fixes through after the clock is set back.
+// Stands in for both expo-location and expo-task-manager, and behaves as their native source does.
 import { Platform } from 'react-native';
 import type { Fix } from '@/types/geo';
 import { currentProcess, deviceState } from '../rig/device';
@@ -24,6 +23,7 @@ const freshDevice = () => ({
 const device = deviceState('location', freshDevice);
 const process = {
   life: currentProcess(),
+  newestTaskFixMs: 0,
   tasks: new Map<string, (body: unknown) => Promise<void>>(),
   positionWatchers: new Set<(location: unknown) => unknown>(),
   headingWatchers: new Set<(heading: unknown) => void>(),
@@ -56,6 +56,14 @@ async function runTask(body: { data: unknown; error: unknown }) {
   else device.task = null;
 }
 
+/** Android lets no fix through that is dated before one it has given the task in this process. */
+function isNewToTask({ t }: Fix) {
+  if (Platform.OS !== 'android' || !device.process || !device.isTaskRunning) return true;
+  if (t <= device.process.newestTaskFixMs) return false;
+  device.process.newestTaskFixMs = t;
+  return true;
+}
+
 /** The test's side of the receiver. */
 export const gps = {
   device,
@@ -64,8 +72,8 @@ export const gps = {
   /** Sends one batch. Heights are above sea level; the app gets them as the system would give them. */
   async deliver(fixes: Fix[]) {
     if (!device.isSwitchedOn || !isGranted()) return;
-    const locations = fixes.map((fix) => toNative(fix, 'ellipsoid'));
-    await runTask({ data: { locations }, error: null });
+    const locations = fixes.filter(isNewToTask).map((fix) => toNative(fix, 'ellipsoid'));
+    if (locations.length > 0) await runTask({ data: { locations }, error: null });
     if (isInBackground() || !device.process?.life.isAlive) return;
     const newest = toNative(fixes.at(-1), Platform.OS === 'ios' ? 'sea' : 'ellipsoid');
     for (const watcher of device.process?.positionWatchers ?? []) await watcher(newest);

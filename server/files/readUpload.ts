@@ -35,7 +35,9 @@ async function fileInForm(body: Buffer, type: string): Promise<Upload> {
     .catch(() => {
       throw invalidInput(`The form cannot be read. ${HOW_TO_SEND}`);
     });
-  const [file, ...others] = [...form.values()].filter((value) => value instanceof File);
+  // The project's FormData type is React Native's, which cannot be read. Node's can.
+  const values = (form as unknown as Map<string, File | string>).values();
+  const [file, ...others] = [...values].filter((value) => value instanceof File);
   if (!file || others.length > 0) throw invalidInput(HOW_TO_SEND);
   return {
     name: shorten(storableText(file.name).trim(), FILE_NAME_MAX_CHARS) || DEFAULT_NAME,

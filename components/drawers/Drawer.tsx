@@ -1,5 +1,13 @@
-import { type ReactNode, useContext, useEffect, useId, useState } from 'react';
-import { KeyboardAvoidingView, Pressable, ScrollView, StyleSheet, Text, View } from 'react-native';
+import { type ReactNode, useContext, useEffect, useId, useLayoutEffect, useState } from 'react';
+import {
+  Keyboard,
+  KeyboardAvoidingView,
+  Pressable,
+  ScrollView,
+  StyleSheet,
+  Text,
+  View,
+} from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { Portal } from 'react-native-paper';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
@@ -45,6 +53,10 @@ export function Drawer(props: DrawerProps) {
   const id = useId();
   useEffect(() => () => reportHeight(id, null), [id, reportHeight]);
   useBackAction(onClose);
+  // KeyboardAvoidingView knows nothing of a keyboard that was open before it.
+  useLayoutEffect(() => {
+    if (isModal) Keyboard.dismiss();
+  }, [isModal]);
 
   const slidePx = useSharedValue(isWide ? 0 : SWIPE_PX);
   useEffect(() => slidePx.set(withTiming(0, { duration: 180 })), [slidePx]);

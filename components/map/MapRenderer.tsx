@@ -1,4 +1,4 @@
-import { useEffect, useImperativeHandle, useRef, useState } from 'react';
+import { Fragment, useEffect, useImperativeHandle, useRef, useState } from 'react';
 import { Platform, StyleSheet } from 'react-native';
 import MapView, { Circle, PROVIDER_GOOGLE } from 'react-native-maps';
 import { MAX_ZOOM, MIN_ZOOM } from '@/core/geo/camera';
@@ -8,6 +8,7 @@ import type { Camera } from '@/types/geo';
 import { NativeArea, NativeLine, NativePin, toLatLng, toLatLon } from './NativeShapes';
 import { NativeTileLayers } from './NativeTileLayers';
 import { ACCURACY_OPACITY, CAMERA_MOVE_MS, type MapRendererProps } from './rendererContract';
+import { useOrderRevision } from './useOrderRevision';
 
 // Google's map stays blank, with no error, until its key has once been checked online.
 const READY_WITHIN_MS = 8000;
@@ -23,32 +24,39 @@ const toNativeCamera = ({ center, zoom, headingDeg }: Camera) => ({
 export function MapRenderer({ ref, ...props }: MapRendererProps) {
   const { viewport, lines, areas, pins, accuracy, logoLiftPx, onCamera, onStatus } = props;
   const map = useRef<MapView>(null);
-  const [isReady, setIsReady] = useState(false);
-  const cameraOnceReady = useRef<Camera | null>(null);
-  const reportedAtMs = useRef(0);
+  // Android starts the map anew each time its screen comes back. The new one has the camera that
+  // the screen left with and each shape as it first was, so both are given again.
+  const [starts, setStarts] = useState(0);
+  const isReady = starts > 0;
+  const wantedCamera = useRef<Camera | null>(null);
+  const areaOrder = useOrderRevision(areas);
+  const lineOrder = useOrderRevision(lines);
+  const hasJustReported = useRef(false);
 
   useImperativeHandle(ref, () => ({
     setCamera(camera, isAnimated) {
-      if (!isReady) cameraOnceReady.current = camera;
-      else if (isAnimated)
+      wantedCamera.current = camera;
+      if (!isReady) return;
+      if (isAnimated)
         map.current?.animateCamera(toNativeCamera(camera), { duration: CAMERA_MOVE_MS });
       else map.current?.setCamera(toNativeCamera(camera));
     },
   }));
 
   useEffect(() => {
-    if (isReady) {
-      if (cameraOnceReady.current) map.current?.setCamera(toNativeCamera(cameraOnceReady.current));
+    if (starts > 0) {
+      if (wantedCamera.current) map.current?.setCamera(toNativeCamera(wantedCamera.current));
       return onStatus('ready');
     }
     const timer = setTimeout(() => onStatus('unavailable'), READY_WITHIN_MS);
     return () => clearTimeout(timer);
-  }, [isReady, onStatus]);
+  }, [starts, onStatus]);
 
   // Region events carry neither zoom nor heading, so the camera is asked for.
   async function reportCamera(isSettled: boolean) {
-    if (!isReady || (!isSettled && Date.now() - reportedAtMs.current < MOVING_REPORT_MS)) return;
-    reportedAtMs.current = Date.now();
+    if (!isReady || (!isSettled && hasJustReported.current)) return;
+    hasJustReported.current = true;
+    setTimeout(() => (hasJustReported.current = false), MOVING_REPORT_MS);
     // It rejects when the view has gone in the meantime.
     const camera = await map.current?.getCamera().catch(() => undefined);
     if (camera?.zoom === undefined) return;
@@ -77,8 +85,12 @@ export function MapRenderer({ ref, ...props }: MapRendererProps) {
       showsMyLocationButton={false}
       toolbarEnabled={false}
       moveOnMarkerPress={false}
-      onMapReady={() => setIsReady(true)}
-      onRegionChangeStart={(_, { isGesture }) => isGesture && props.onGesture()}
+      onMapReady={() => setStarts((count) => count + 1)}
+      onRegionChangeStart={(_, { isGesture }) => {
+        if (!isGesture) return;
+        wantedCamera.current = null;
+        props.onGesture();
+      }}
       onRegionChange={() => reportCamera(false)}
       onRegionChangeComplete={() => reportCamera(true)}
       onPress={({ nativeEvent }) => {
@@ -88,24 +100,31 @@ export function MapRenderer({ ref, ...props }: MapRendererProps) {
       }}
       onLongPress={({ nativeEvent }) => props.onLongPress?.(toLatLon(nativeEvent.coordinate))}
     >
-      <NativeTileLayers viewport={viewport} />
-      {accuracy && (
-        <Circle
-          center={toLatLng(accuracy.center)}
-          radius={accuracy.radiusM}
-          fillColor={withOpacity(colors.blue, ACCURACY_OPACITY)}
-          strokeColor="transparent"
-        />
-      )}
-      {areas.map((area) => (
-        <NativeArea key={area.id} {...area} />
-      ))}
-      {lines.map((line, order) => (
-        <NativeLine key={line.id} {...line} order={order} />
-      ))}
-      {pins.map((pin, order) => (
-        <NativePin key={`${pin.id} ${JSON.stringify(pin.look)}`} {...pin} order={order} />
-      ))}
+      <Fragment key={starts}>
+        <NativeTileLayers viewport={viewport} />
+        {accuracy && (
+          <Circle
+            center={toLatLng(accuracy.center)}
+            radius={accuracy.radiusM}
+            fillColor={withOpacity(colors.blue, ACCURACY_OPACITY)}
+            strokeColor="transparent"
+          />
+        )}
+        {areas.map((area) => (
+          <NativeArea key={`${areaOrder} ${area.id}`} {...area} />
+        ))}
+        {lines.map((line, order) => (
+          <NativeLine
+            key={`${lineOrder} ${line.id}`}
+            {...line}
+            order={order}
+            zoom={line.isDashed ? Math.round(viewport.zoom) : 0}
+          />
+        ))}
+        {pins.map((pin) => (
+          <NativePin key={`${pin.id} ${JSON.stringify(pin.look)}`} {...pin} />
+        ))}
+      </Fragment>
     </MapView>
   );
 }

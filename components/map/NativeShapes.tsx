@@ -1,18 +1,33 @@
 import { memo, useEffect, useMemo, useState } from 'react';
+import { PixelRatio, Platform, View } from 'react-native';
 import { type LatLng, Marker, Polygon, Polyline } from 'react-native-maps';
+import { measureLine } from '@/core/geo/line';
+import { metresPerPixel } from '@/core/geo/mercator';
 import { withOpacity } from '@/style/inkOn';
 import { colors } from '@/style/theme';
 import type { LatLon } from '@/types/geo';
-import type { MapArea, MapLine, MapPin } from '@/types/map';
+import type { MapArea, MapLine, MapPin, PinLook } from '@/types/map';
 import { PinView, standsOnTip } from './PinView';
 import { AREA_FILL_OPACITY, AREA_OUTLINE_PX, LINE_WIDTH_PX } from './rendererContract';
 
-const DASHES = [12, 10];
+const DASHES_PX = [12, 10];
+/** iOS builds each dash of a line, in view or not. */
+const LONGEST_DASHED_PX = 40_000;
 const CASING_PX = 3;
 // Long enough for the icon font to be drawn before the pin's snapshot is frozen.
 const SNAPSHOT_MS = 600;
 // Tile layers lie below zero.
-const Z_INDEX = { area: 1, casing: 2, line: 3 };
+const Z_INDEX = { area: 1, casing: 2, line: 3, pin: 1_000_000 };
+// Fabric sorts the map's children by zIndex, so one that changed would take shapes off the map and
+// put them back. That ends a drag, and loses a polygon for good on iOS.
+const PIN_RANKS: Record<PinLook['kind'], number> = {
+  cluster: 0,
+  marker: 1,
+  dot: 2,
+  user: 3,
+  midpoint: 4,
+  handle: 5,
+};
 
 export const toLatLng = ({ lat, lon }: LatLon): LatLng => ({ latitude: lat, longitude: lon });
 export const toLatLon = ({ latitude, longitude }: LatLng): LatLon => ({
@@ -20,10 +35,30 @@ export const toLatLon = ({ latitude, longitude }: LatLng): LatLon => ({
   lon: longitude,
 });
 
-export const NativeLine = memo(function NativeLine(props: MapLine & { order: number }) {
-  const { points, color, widthPx = LINE_WIDTH_PX, isDashed, onPress, order } = props;
+/** A shape's press bubbles up to the map, where it would pass for a press on the ground. */
+const pressHandler = (onPress?: () => void) => (event: { stopPropagation(): void }) => {
+  event.stopPropagation();
+  onPress?.();
+};
+
+/** Android counts dashes in the screen's own pixels, and iOS in metres. */
+function dashPattern(points: readonly LatLon[], zoom: number): number[] {
+  if (Platform.OS !== 'ios') return DASHES_PX.map((px) => px * PixelRatio.get());
+  const { distanceM } = measureLine({ points: [...points], segmentStarts: [] });
+  const pixelM = Math.max(metresPerPixel(points[0]!.lat, zoom), distanceM / LONGEST_DASHED_PX);
+  return DASHES_PX.map((px) => px * pixelM);
+}
+
+export const NativeLine = memo(function NativeLine(
+  props: MapLine & { order: number; zoom: number },
+) {
+  const { points, color, widthPx = LINE_WIDTH_PX, isDashed, onPress, order, zoom } = props;
   const coordinates = useMemo(() => points.map(toLatLng), [points]);
-  const shared = { coordinates, tappable: Boolean(onPress), onPress };
+  const dashes = useMemo(
+    () => (isDashed ? dashPattern(points, zoom) : undefined),
+    [isDashed, points, zoom],
+  );
+  const shared = { coordinates, tappable: Boolean(onPress), onPress: pressHandler(onPress) };
   return (
     <>
       <Polyline
@@ -33,11 +68,15 @@ export const NativeLine = memo(function NativeLine(props: MapLine & { order: num
         zIndex={Z_INDEX.casing}
       />
       <Polyline
+        // Neither system takes the dashes off a line again.
+        key={isDashed ? 'dashed' : 'solid'}
         {...shared}
         testID={`map-line:${props.id}`}
         strokeColor={color}
         strokeWidth={widthPx}
-        lineDashPattern={isDashed ? DASHES : undefined}
+        lineDashPattern={dashes}
+        // Android turns the dashes of a round-capped line into dots.
+        lineCap={isDashed ? 'butt' : 'round'}
         zIndex={Z_INDEX.line + order}
       />
     </>
@@ -55,15 +94,15 @@ export const NativeArea = memo(function NativeArea(props: MapArea) {
       strokeWidth={AREA_OUTLINE_PX}
       fillColor={withOpacity(color, fillOpacity)}
       tappable={Boolean(onPress)}
-      onPress={onPress}
+      onPress={pressHandler(onPress)}
       zIndex={Z_INDEX.area}
     />
   );
 });
 
 /** Give it a new key when its look changes: the snapshot is taken once. */
-export const NativePin = memo(function NativePin(props: MapPin & { order: number }) {
-  const { position, look, label, rotationDeg, onPress, onDrag, onDragEnd, order } = props;
+export const NativePin = memo(function NativePin(props: MapPin) {
+  const { position, look, label, rotationDeg, onPress, onDrag, onDragEnd } = props;
   const [isFresh, setIsFresh] = useState(true);
   useEffect(() => {
     const timer = setTimeout(() => setIsFresh(false), SNAPSHOT_MS);
@@ -77,15 +116,18 @@ export const NativePin = memo(function NativePin(props: MapPin & { order: number
       anchor={{ x: 0.5, y: standsOnTip(look) ? 1 : 0.5 }}
       flat={rotationDeg !== undefined}
       rotation={rotationDeg ?? 0}
-      zIndex={order}
+      zIndex={Z_INDEX.pin + PIN_RANKS[look.kind]}
       tracksViewChanges={isFresh}
-      stopPropagation
+      tappable={Boolean(onPress ?? onDragEnd)}
       draggable={Boolean(onDragEnd)}
-      onPress={onPress && (() => onPress())}
+      onPress={pressHandler(onPress)}
       onDrag={onDrag && (({ nativeEvent }) => onDrag(toLatLon(nativeEvent.coordinate)))}
       onDragEnd={onDragEnd && (({ nativeEvent }) => onDragEnd(toLatLon(nativeEvent.coordinate)))}
     >
-      <PinView look={look} />
+      {/* Android sizes the snapshot by the first child, which must not be flattened away. */}
+      <View collapsable={false}>
+        <PinView look={look} />
+      </View>
     </Marker>
   );
 });

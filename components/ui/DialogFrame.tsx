@@ -1,5 +1,13 @@
-import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, Pressable, ScrollView, StyleSheet, Text, View } from 'react-native';
+import { type ReactNode, useLayoutEffect } from 'react';
+import {
+  Keyboard,
+  KeyboardAvoidingView,
+  Pressable,
+  ScrollView,
+  StyleSheet,
+  Text,
+  View,
+} from 'react-native';
 import { Portal } from 'react-native-paper';
 import { useBackAction } from '@/hooks/useBackAction';
 import { card, colors, space, text } from '@/style/theme';
@@ -14,7 +22,10 @@ interface DialogFrameProps {
 
 /** A dialog that is open for as long as it is mounted. For a plain question, call `ask`. */
 export function DialogFrame({ title, children, buttons, onDismiss }: DialogFrameProps) {
-  useBackAction(onDismiss);
+  // Back must not close the screen beneath a dialog that cannot be dismissed.
+  useBackAction(() => onDismiss?.());
+  // KeyboardAvoidingView knows nothing of a keyboard that was open before it.
+  useLayoutEffect(() => Keyboard.dismiss(), []);
   return (
     <Portal>
       <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
@@ -24,7 +35,11 @@ export function DialogFrame({ title, children, buttons, onDismiss }: DialogFrame
             {title}
           </Text>
           {children ? (
-            <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+            <ScrollView
+              style={styles.scroller}
+              keyboardShouldPersistTaps="handled"
+              contentContainerStyle={styles.content}
+            >
               {children}
             </ScrollView>
           ) : null}
@@ -45,5 +60,7 @@ const styles = StyleSheet.create({
     padding: space.l,
     gap: space.l,
   },
+  // On a phone, a child that may grow stretches its parent to the maximum height.
+  scroller: { flexGrow: 0 },
   content: { gap: space.m },
 });

@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 import { TextInput, type TextInputProps } from 'react-native-paper';
 import { colors, space, text } from '@/style/theme';
@@ -8,7 +9,11 @@ interface FieldProps extends Omit<TextInputProps, 'label' | 'error' | 'mode'> {
   hint?: string;
 }
 
-export function Field({ label, error, hint, ...input }: FieldProps) {
+export function Field({ label, error, hint, value, onChangeText, ...input }: FieldProps) {
+  // Through a Portal the new value comes a render late, and meanwhile a phone would put the old
+  // text back and move the cursor. So what was typed shows until the value changes.
+  const [shown, setShown] = useState({ value, text: value });
+  if (shown.value !== value) setShown({ value, text: value });
   return (
     <View style={styles.field}>
       <Text style={text.note} aria-hidden>
@@ -21,6 +26,11 @@ export function Field({ label, error, hint, ...input }: FieldProps) {
         accessibilityLabel={label}
         error={Boolean(error)}
         {...input}
+        value={shown.text}
+        onChangeText={(typed) => {
+          setShown({ value, text: typed });
+          onChangeText?.(typed);
+        }}
         style={[styles.input, input.style]}
       />
       {error ? (

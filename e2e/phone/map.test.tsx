@@ -1,4 +1,6 @@
 import { destination, haversineM } from '@/core/geo/sphere';
+import { setAppState } from './fakes/appState';
+import { links } from './fakes/linking';
 import { gps } from './fakes/location';
 import { googleMaps } from './fakes/maps';
 import { setUpPhone } from './rig/phoneRig';
@@ -30,6 +32,7 @@ test('locate-me follows the user until the map is panned, and the view is back a
 
   const ahead = destination(HERE, 0, 3000);
   await app.map.moveTo(ahead, 13);
+  await app.see('Map scale: 1 km');
   await app.see('Locate me');
   await standAt(destination(HERE, 90, 50));
   await expectNear(ahead);
@@ -37,6 +40,24 @@ test('locate-me follows the user until the map is panned, and the view is back a
   app = await rig.launch();
   await expectNear(ahead);
   expect((await app.map.camera()).zoom).toBe(13);
+});
+
+test('a place chosen on another screen, or opened after the app was swiped away, is shown', async () => {
+  const app = await rig.launch();
+  const expectAt = (position) =>
+    app.waitFor(async () =>
+      expect(haversineM((await app.map.camera()).center, position)).toBeLessThan(5000),
+    );
+  await app.byTestId('map');
+  await app.tap('Library');
+  require('@/services/places/PlaceService').showPlace(HERE);
+  await app.see('Close');
+  await expectAt(HERE);
+
+  setAppState('background');
+  links.launchUrl = 'geo:45,6';
+  setAppState('active');
+  await expectAt({ lat: 45, lon: 6 });
 });
 
 test("the app says so when Google's map never starts", async () => {

@@ -27,7 +27,10 @@ test('Acceptance check 2: a free user saves a marker, and it appears on the map 
 
   const pin = await app.byLabel('Marker: Spring');
   expect(pin.props.coordinate).toEqual({ latitude: SPRING.lat, longitude: SPRING.lon });
-  expect(pin.props.children.props.look).toMatchObject({ color: '#007AFF', icon: 'spring' });
+  expect(pin.props.children.props.children.props.look).toMatchObject({
+    color: '#007AFF',
+    icon: 'spring',
+  });
   await app.tap('Library');
   await app.tap(/^Markers/);
   await app.see(/^Spring, .*45\.8326\d*, 6\.865/);

@@ -1,5 +1,8 @@
 // react-native-maps with the Google provider, as its JavaScript and native source behave.
+import { NavigationContext } from '@react-navigation/native';
 import {
+  createContext,
+  useContext,
   useEffect,
   useEffectEvent,
   useImperativeHandle,
@@ -16,6 +19,8 @@ export const PROVIDER_GOOGLE = 'google';
 /** Until its key has been checked online once, Google's map never becomes ready. */
 export const googleMaps = deviceState('googleMaps', () => ({ isKeyChecked: true }));
 
+const NativeMap = createContext<any>(null);
+
 export default function MapView({ ref, children, ...props }: any) {
   const [isReady, setIsReady] = useState(false);
   const camera = useRef(props.initialCamera);
@@ -25,9 +30,30 @@ export default function MapView({ ref, children, ...props }: any) {
     return () => clearTimeout(timer);
   }, [canStart]);
   const onReady = useEffectEvent(() => props.onMapReady());
+  const [restarts, setRestarts] = useState(0);
   useLayoutEffect(() => {
     if (isReady) onReady();
-  }, [isReady]);
+  }, [isReady, restarts]);
+
+  // Android saves the camera as the screen is covered, and starts a new map from that on its return.
+  const navigation = useContext(NavigationContext);
+  const restarting = useRef<Promise<void>>(undefined);
+  useEffect(() => {
+    if (Platform.OS !== 'android' || !navigation) return;
+    let saved: object | undefined;
+    const stops = [
+      navigation.addListener('blur', () => (saved = camera.current)),
+      navigation.addListener('focus', () => {
+        if (!saved) return;
+        restarting.current = pause(0).then(() => {
+          camera.current = saved;
+          setRestarts((count) => count + 1);
+        });
+        return restarting.current;
+      }),
+    ];
+    return () => stops.forEach((stop) => stop());
+  }, [navigation]);
 
   const latest = useRef(props);
   useLayoutEffect(() => {
@@ -49,20 +75,61 @@ export default function MapView({ ref, children, ...props }: any) {
 
   const controls = {
     getCamera: () => camera.current,
-    moveByHand: (next: object) => move(next, true),
+    async moveByHand(next: object) {
+      await restarting.current?.then(() => pause(20));
+      await move(next, true);
+    },
   };
   return (
     <View testID={isReady ? 'map' : 'map-starting'} {...props} {...controls}>
-      {isReady && children}
+      <NativeMap value={{ restarts, onPress: props.onPress }}>{isReady && children}</NativeMap>
     </View>
   );
 }
 
-export const Marker = (props: any) => <View accessible accessibilityRole="button" {...props} />;
+/** A shape's press bubbles up to the map's handler. */
+function useBubblingPress(onPress, action: string | undefined, coordinate: object) {
+  const map = useContext(NativeMap);
+  return () => {
+    let isStopped = false;
+    const event = {
+      nativeEvent: { action, coordinate },
+      stopPropagation: () => (isStopped = true),
+    };
+    onPress?.(event);
+    if (!isStopped) map.onPress(event);
+  };
+}
+
+/** A restarted Android map gets each shape back with its first points, until they next change. */
+function useDrawnCoordinates(coordinates: object[]) {
+  const { restarts } = useContext(NativeMap);
+  const [first] = useState(coordinates);
+  const [given, setGiven] = useState({ coordinates, restarts });
+  if (given.coordinates !== coordinates) setGiven({ coordinates, restarts });
+  return given.restarts === restarts ? coordinates : first;
+}
+
+export function Marker(props: any) {
+  const onPress = useBubblingPress(props.onPress, 'marker-press', props.coordinate);
+  return <View accessible accessibilityRole="button" {...props} onPress={onPress} />;
+}
+
 export const Circle = (props: any) => <View testID="map-accuracy" {...props} />;
-export const Polygon = (props: any) => <View {...props} />;
+
+export function Polygon(props: any) {
+  const action = Platform.OS === 'ios' ? 'press' : 'polygon-press';
+  const onPress = useBubblingPress(props.onPress, action, { latitude: 0, longitude: 0 });
+  return <View {...props} onPress={onPress} coordinates={useDrawnCoordinates(props.coordinates)} />;
+}
 
 export function Polyline(props: any) {
   if (props.coordinates.length < 2) throw new Error('iOS would keep drawing the previous line.');
-  return <View {...props} />;
+  const action = Platform.OS === 'ios' ? 'polyline-press' : undefined;
+  const onPress = useBubblingPress(props.onPress, action, props.coordinates[0]);
+  const coordinates = useDrawnCoordinates(props.coordinates);
+  // Both systems ignore the removal of a pattern.
+  const [firstPattern] = useState(props.lineDashPattern);
+  const lineDashPattern = props.lineDashPattern ?? firstPattern;
+  return <View {...props} {...{ onPress, coordinates, lineDashPattern }} />;
 }

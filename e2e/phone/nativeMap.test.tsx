@@ -1,0 +1,84 @@
+import { NavigationContext } from '@react-navigation/native';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { createRef } from 'react';
+import { PixelRatio, Platform } from 'react-native';
+import { MapRenderer } from '@/components/map/MapRenderer';
+import { metresPerPixel } from '@/core/geo/mercator';
+import { offset, TRAILHEAD } from '@/e2e/support/walks';
+import { pause } from './rig/device';
+
+jest.mock('@/components/map/NativeTileLayers', () => ({ NativeTileLayers: () => null }));
+
+const CAMERA = { center: TRAILHEAD, zoom: 12, headingDeg: 0 };
+const POINTS = [offset(0, 0), offset(0, 900), offset(900, 0)];
+const line = (id: string, more = {}) => ({ id, points: POINTS, color: '#007AFF', ...more });
+const drawn = (testID: string) => screen.getByTestId(testID).props;
+
+async function showMap(shapes: object) {
+  const screenEvents: Record<string, () => unknown> = {};
+  const navigation: any = {
+    addListener: (name, listener) => ((screenEvents[name] = listener), () => {}),
+  };
+  const props: any = {
+    ref: createRef(),
+    initialCamera: CAMERA,
+    viewport: CAMERA,
+    ...{ lines: [], areas: [], pins: [], logoLiftPx: 0 },
+    ...{ onCamera() {}, onStatus() {}, onGesture() {}, onPress: jest.fn() },
+  };
+  const map = (given: object) => (
+    <NavigationContext value={navigation}>
+      <MapRenderer {...props} {...given} />
+    </NavigationContext>
+  );
+  render(map(shapes));
+  await screen.findByTestId('map');
+  return { ...props, screenEvents, update: (next: object) => screen.rerender(map(next)) };
+}
+
+test('a press on a shape is no press on the ground', async () => {
+  const onPress = jest.fn();
+  const map = await showMap({
+    lines: [line('way', { onPress })],
+    areas: [{ id: 'field', vertices: POINTS, color: '#007AFF', onPress }],
+  });
+  fireEvent.press(screen.getByTestId('map-line:way'));
+  fireEvent.press(screen.getByTestId('map-area:field'));
+  expect(onPress).toHaveBeenCalledTimes(2);
+  expect(map.onPress).not.toHaveBeenCalled();
+});
+
+test('dashes are 12 points long, and go when a line turns solid', async () => {
+  const map = await showMap({ lines: [line('leg', { isDashed: true })] });
+  const unitsAPoint = Platform.OS === 'ios' ? metresPerPixel(TRAILHEAD.lat, 12) : PixelRatio.get();
+  expect(drawn('map-line:leg').lineDashPattern[0]).toBeCloseTo(12 * unitsAPoint);
+  map.update({ lines: [line('leg')] });
+  expect(drawn('map-line:leg').lineDashPattern).toBeUndefined();
+});
+
+test('a screen that comes back shows the line and the camera that were set meanwhile', async () => {
+  const map = await showMap({ lines: [line('track', { points: POINTS.slice(0, 2) })] });
+  map.screenEvents.blur?.();
+  map.update({ lines: [line('track')] });
+  await act(async () => {
+    map.ref.current.setCamera({ ...CAMERA, zoom: 16 }, true);
+    await map.screenEvents.focus?.();
+  });
+  await act(() => pause(10));
+  expect(drawn('map-line:track').coordinates).toHaveLength(3);
+  expect(drawn('map').getCamera().zoom).toBe(16);
+});
+
+test('no shape is asked to change places', async () => {
+  const pin = (id: string) => ({ id, position: TRAILHEAD, look: { kind: 'handle', color: 'red' } });
+  const map = await showMap({ lines: [line('a'), line('b')], pins: [pin('held')] });
+  const first = screen.getByTestId('map-line:b');
+  const { zIndex } = drawn('map-pin:held');
+
+  map.update({ lines: [line('new'), line('a'), line('b')], pins: [pin('new'), pin('held')] });
+  expect(screen.getByTestId('map-line:b') === first).toBe(true);
+  expect(drawn('map-pin:held').zIndex).toBe(zIndex);
+
+  map.update({ lines: [line('b'), line('a')] });
+  expect(screen.getByTestId('map-line:b') === first).toBe(false);
+});

@@ -76,9 +76,7 @@ export function MapScreen() {
 
   // On a first launch, the first fix may come after the map has opened somewhere else.
   const hasFix = usePositionStore(({ fix }) => fix !== null);
-  useEffect(() => {
-    if (hasFix && !useCameraStore.getState().lastCamera) map.current?.show(startingCamera());
-  }, [hasFix]);
+  const isUnplaced = useCameraStore(({ lastCamera }) => lastCamera === null);
 
   function keepViewport(next: MapViewport) {
     const { center, zoom, headingDeg } = next;
@@ -90,6 +88,7 @@ export function MapScreen() {
   return (
     <MapStage
       ref={map}
+      initialTarget={hasFix && isUnplaced ? startingCamera() : undefined}
       lines={lines}
       areas={saved.areas}
       pins={selectedPin ? [...markerPins, selectedPin] : markerPins}

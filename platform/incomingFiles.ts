@@ -1,8 +1,8 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import { File } from 'expo-file-system';
-import * as Linking from 'expo-linking';
 import { Platform } from 'react-native';
 import type { IncomingFile, IncomingFileListener } from '@/types/files';
+import { watchOpenedLinks } from './openedLinks';
 
 function fileAt(uri: string, name: string, isOurCopy: boolean): IncomingFile {
   return {
@@ -38,11 +38,10 @@ export async function pickFiles(): Promise<IncomingFile[]> {
 
 /** Reports files that other apps open with this one, including the file that launched it. */
 export async function watchIncomingFiles({ onFiles }: IncomingFileListener): Promise<void> {
-  const receive = (url: string | null) => {
-    if (!url || !/^(file|content):/.test(url)) return;
+  const receive = (url: string) => {
+    if (!/^(file|content):/.test(url)) return;
     const isInboxCopy = Platform.OS === 'ios' && url.includes('/Documents/Inbox/');
     onFiles([fileAt(url, nameInUri(url), isInboxCopy)]);
   };
-  Linking.addEventListener('url', ({ url }) => receive(url));
-  receive(await Linking.getInitialURL());
+  await watchOpenedLinks(receive);
 }

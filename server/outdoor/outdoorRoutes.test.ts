@@ -1,3 +1,5 @@
+import { rm } from 'node:fs/promises';
+import { join } from 'node:path';
 import { afterAll, beforeAll, describe, expect, it, vi } from 'vitest';
 import { SAMPLE_ISLAND } from '@/config/sampleIsland';
 import { tileAt } from '@/core/tiles/grid';
@@ -12,7 +14,9 @@ const SUMMIT = tileAt(SAMPLE_ISLAND.spots.summit, 15);
 
 describe.skipIf(!hasMapnik())('GET /tiles/outdoor', () => {
   let server;
-  beforeAll(async () => void (server = await startStandIn({ REGION: 'island' })));
+  beforeAll(
+    async () => void (server = await startStandIn({ REGION: 'island', LOG_LEVEL: 'warn' })),
+  );
   afterAll(() => server.stop());
 
   const get = ({ z, x, y }, headers = {}) =>
@@ -74,6 +78,21 @@ describe.skipIf(!hasMapnik())('GET /tiles/outdoor', () => {
     pool.close();
     await Promise.all(flood);
     await vi.waitUntil(() => pool.children.size === 0, { timeout: 60_000 });
+  });
+
+  it('keeps the tile’s address out of the log when the cache fails', async () => {
+    const tile = tileAt(SAMPLE_ISLAND.center, 16);
+    const cacheFolder = join(server.context.settings.dataDir, 'outdoor-cache');
+    await get(tile);
+    await vi.waitUntil(
+      async () => {
+        await rm(cacheFolder, { recursive: true, force: true, maxRetries: 5 });
+        expect((await get(tile)).status).toBe(200);
+        return server.logs.some((line) => line.includes('ENOENT'));
+      },
+      { timeout: 60_000, interval: 500 },
+    );
+    expect(server.logs.join()).not.toContain(`${tile.x}-${tile.y}`);
   });
 
   it('is gone as soon as its region is removed', async () => {

@@ -14,7 +14,12 @@ const FRESH_FOR_S = 24 * 3600;
 const tileNumber = z.coerce.number().int().min(0);
 
 export async function outdoorRoutes(app: Api, { settings }: ServerContext): Promise<void> {
-  const logFault = (error: unknown) => app.log.warn(error);
+  // A file's name tells where someone is looking, so only the error's code is logged.
+  const logFault = (error: unknown) =>
+    app.log.warn(
+      { code: (error as NodeJS.ErrnoException).code },
+      'Outdoor cache or renderer fault',
+    );
   const cache = new TileCache(join(settings.dataDir, 'outdoor-cache'), CACHE_BYTES, logFault);
   await cache.open();
   const pool = new RenderPool(logFault);

@@ -1,4 +1,4 @@
-import { getHours } from 'date-fns';
+import { getHours } from 'date-fns/getHours';
 import { useState } from 'react';
 import { Drawer } from '@/components/drawers/Drawer';
 import { ActivityPicker } from '@/components/ui/ActivityPicker';

@@ -1,6 +1,15 @@
 import { execFileSync } from 'node:child_process';
 import { createHash } from 'node:crypto';
-import { existsSync, readdirSync, readFileSync, renameSync, rmSync, writeFileSync } from 'node:fs';
+import {
+  existsSync,
+  mkdirSync,
+  readdirSync,
+  readFileSync,
+  renameSync,
+  rmSync,
+  writeFileSync,
+} from 'node:fs';
+import { tmpdir, userInfo } from 'node:os';
 import path from 'node:path';
 
 const SOURCE_FOLDERS =
@@ -45,13 +54,16 @@ export function buildWebApp(webDir: string): void {
   if (existsSync(built) && readFileSync(built, 'utf8').startsWith(header)) return;
 
   console.log('Building the web app. The first time takes a minute or two.');
+  // Metro caches in the temporary folder, where another user's cache could not be written to.
+  const TMPDIR = path.join(tmpdir(), `outdoor-gps-${userInfo().username}`);
+  mkdirSync(TMPDIR, { recursive: true, mode: 0o700 });
   const draft = `${webDir}.building`;
   execFileSync(
     process.execPath,
     [require.resolve('expo/bin/cli'), 'export', '--platform', 'web', '--output-dir', draft],
     {
       stdio: ['ignore', 'ignore', 'inherit'],
-      env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
+      env: { ...process.env, TMPDIR, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
     },
   );
   writeFileSync(path.join(draft, 'sw.js'), serviceWorkerFor(draft, header));

@@ -138,21 +138,21 @@ test('the second of two overlapping regions is still complete after all that can
     await app.tap('Back');
   }
 
-  letDaysPass(90);
   const largeTile = Buffer.concat([plainPng(BASE_TILE_RGB)], 10_000);
-  rig.tiles.intercept((_, response) => Boolean(response.end(largeTile)));
+  const refresh = tileAt(second, 14);
+  let hasFailedRefresh = false;
+  rig.tiles.intercept(({ x, y }, response) => {
+    const isRefresh = x === refresh.x && y === refresh.y;
+    hasFailedRefresh ||= isRefresh;
+    return Boolean(response.end(isRefresh ? '<html>Out of order</html>' : largeTile));
+  });
+  letDaysPass(90);
   for (const degrees of [1, 2, 3, 4]) {
     await expectDrawn(app, east(WHITNEY, degrees), 13, ['grid', 'usgs-topo 13']);
   }
   expect(drawnAt(await app.byTestId('map'), east(WHITNEY, 1), 13)).toEqual(['grid']);
   await require('@/services/tiles/CacheService').clearCache();
 
-  const refresh = tileAt(second, 14);
-  let hasFailedRefresh = false;
-  rig.tiles.intercept(({ x, y }, response) => {
-    if (x !== refresh.x || y !== refresh.y) return false;
-    return (hasFailedRefresh = Boolean(response.writeHead(200).end('<html>Out of order</html>')));
-  });
   await app.map.moveTo(second, 14);
   await app.waitFor(() => expect(hasFailedRefresh).toBe(true));
 

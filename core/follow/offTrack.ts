@@ -5,36 +5,32 @@ export interface OffTrackWatch {
   /** Someone still on the way to the line is not off it. */
   status: 'approaching' | 'on' | 'off';
   fixesBeyond: number;
-  /** Until this time, drifting just past the limit is not a new departure. */
-  quietUntilMs: number;
+  /** How far past the limit the next alert is due. Null once it has sounded for this departure. */
+  marginM: number | null;
 }
 
-export const APPROACHING: OffTrackWatch = {
-  status: 'approaching',
-  fixesBeyond: 0,
-  quietUntilMs: 0,
-};
+export const APPROACHING: OffTrackWatch = { status: 'approaching', fixesBeyond: 0, marginM: 0 };
 
-/** A return that barely counts may be GPS drift, so for a while leaving again takes more than drift. */
+/** A return that barely counts may be GPS drift, so a new alert then takes more than drift. */
 const DRIFT_M = 20;
 const CLEARLY_BACK_M = 30;
-const QUIET_MS = 5 * 60_000;
 
 export function watchOffTrack(
   watch: OffTrackWatch,
   fix: Fix,
   offsetM: number,
 ): { watch: OffTrackWatch; alert: boolean } {
-  let { status, quietUntilMs } = watch;
-  const fixesBeyond = offsetM > offTrackLimitM(fix) ? watch.fixesBeyond + 1 : 0;
+  let { status, marginM } = watch;
+  const beyondM = offsetM - offTrackLimitM(fix);
+  const fixesBeyond = beyondM > 0 ? watch.fixesBeyond + 1 : 0;
   if (isUsable(fix) && offsetM <= BACK_ON_TRACK_M) {
-    if (status === 'off') quietUntilMs = fix.t + QUIET_MS;
-    if (offsetM <= CLEARLY_BACK_M) quietUntilMs = 0;
     status = 'on';
+    marginM = offsetM <= CLEARLY_BACK_M ? 0 : (marginM ?? DRIFT_M);
   }
-  // The clock may have been set back.
-  quietUntilMs = Math.min(quietUntilMs, fix.t + QUIET_MS);
-  const isQuiet = fix.t < quietUntilMs && offsetM < offTrackLimitM(fix) + DRIFT_M;
-  const alert = status === 'on' && fixesBeyond >= OFF_TRACK_FIXES && !isQuiet;
-  return { watch: { status: alert ? 'off' : status, fixesBeyond, quietUntilMs }, alert };
+  const isOff = status !== 'approaching' && fixesBeyond >= OFF_TRACK_FIXES;
+  const alert = isOff && marginM !== null && beyondM > marginM;
+  return {
+    watch: { status: isOff ? 'off' : status, fixesBeyond, marginM: alert ? null : marginM },
+    alert,
+  };
 }

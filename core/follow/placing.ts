@@ -8,8 +8,8 @@ import { isWeak, offTrackLimitM } from './rules';
 /**
  * Where a line passes the same ground twice, the nearest point says little. So a few guesses at the
  * user's place are carried from fix to fix, each with the cost of the story that leads to it:
- * straying from the line, skipping part of it, turning round and going backwards all cost, and a metre walked
- * forwards earns one unit. The cheapest guess is shown.
+ * straying from the line, skipping part of it and turning round all cost, and a metre walked the
+ * way that the story faces earns one unit. The cheapest guess is shown.
  */
 export interface Guess {
   /** Negative on a loop that has not been begun: its last metres then lead in to its start. */
@@ -17,6 +17,7 @@ export interface Guess {
   cost: number;
   /** How far this story has lately gone backwards. */
   backedM: number;
+  /** It faces the line's start. Each place is guessed both ways, or a retreat could never add up. */
   isRetreating: boolean;
 }
 
@@ -29,7 +30,7 @@ export interface Placing {
 
 export const UNPLACED: Placing = { guesses: [], anchor: null };
 
-const MAX_GUESSES = 6;
+const MAX_GUESSES = 8;
 const MAX_COST_BEHIND = 600;
 const WINDOW_BEHIND_M = 60;
 const WINDOW_AHEAD_M = 300;
@@ -40,7 +41,6 @@ const ALONGSIDE_M = 200;
 /** After a longer step, or this far backwards, the old place is only a hint. */
 const LONG_STEP_M = 100;
 const LONG_RETREAT_M = 330;
-const RETREAT_M = 60;
 const LEAD_IN_M = 150;
 /** Guesses move on only after this much movement, so standing and the fix rate prove nothing. */
 const STRIDE_M = 4;
@@ -61,11 +61,12 @@ function offsetCost(offsetM: number, fix: Fix): number {
 const doubtCost = (skippedM: number) => 25 * Math.log1p(skippedM / 50);
 const skipCost = (skippedM: number) => Math.min(400, 0.4 * skippedM) + doubtCost(skippedM);
 
-/**
- * Turning round is rarer than GPS drift, which alone would send the user back down the switchback
- * below. It is paid back on going forwards again, so that jitter cannot pile it up.
- */
-const turnCost = (backedM: number) => Math.min(120, Math.max(0, 8 * (backedM - 10)));
+/** Turning round is rarer than GPS drift, which alone would send the user down the switchback below. */
+const TURN_COST = { back: 240, forwards: 60 };
+/** Per metre moved forwards by a story that faces the start. */
+const RELAPSE_COST = 6;
+/** For slipping back while facing forwards. It is paid back, so that jitter cannot pile it up. */
+const slipCost = (backedM: number) => Math.min(120, Math.max(0, 8 * (backedM - 10)));
 
 function firstGuesses(course: Course, passes: Pass[], fix: Fix): Guess[] {
   const leadInM = course.isLoop ? Math.min(LEAD_IN_M, course.lengthM / 4) : -1;
@@ -79,36 +80,60 @@ function firstGuesses(course: Course, passes: Pass[], fix: Fix): Guess[] {
   });
 }
 
-/** The story of `from`, one step on. `movedM` is how far the fix itself moved. */
-function stepTo(from: Guess, alongM: number, movedM: number, isSure: boolean): Guess {
-  const stepM = alongM - from.alongM;
+/** How far the fix has moved, and whether the guesses from before that can be trusted. */
+interface Move {
+  movedM: number;
+  isSure: boolean;
+}
+
+/** The story of `from`, one step on and facing the given way. */
+function stepTo(from: Guess, alongM: number, isRetreating: boolean, move: Move): Guess {
+  const { movedM, isSure } = move;
+  const gainM = alongM - from.alongM;
+  const stepM = isRetreating ? -gainM : gainM;
   const walkedM = Math.max(-movedM, Math.min(movedM, stepM));
   // People skip ahead far more often than back.
   const skippedM = stepM > 0 ? stepM - walkedM : 3 * (walkedM - stepM);
-  const isUnbroken = Math.abs(stepM) < movedM + WINDOW_BEHIND_M && movedM <= LONG_STEP_M;
-  const backedM = isUnbroken ? Math.max(0, from.backedM - (stepM > 0 ? 3 * stepM : stepM)) : 0;
-  // Once a retreat is beyond doubt, going on with it is free and ending it refunds nothing.
-  const leastEarned = isSure && from.isRetreating ? 0 : -MAX_EVIDENCE_M;
+  const earnedM = isRetreating && walkedM < 0 ? RELAPSE_COST * walkedM : walkedM;
+  const turns = isSure && isRetreating !== from.isRetreating;
+  const isUnbroken =
+    Math.abs(stepM) < movedM + WINDOW_BEHIND_M && movedM <= LONG_STEP_M && (isRetreating || !turns);
+  const backedM = isUnbroken ? Math.max(0, from.backedM - (gainM > 0 ? 3 * gainM : gainM)) : 0;
   const cost =
     from.cost +
     (isSure ? skipCost(skippedM) : doubtCost(skippedM)) +
-    (isUnbroken && !from.isRetreating ? turnCost(backedM) - turnCost(from.backedM) : 0) -
-    Math.max(leastEarned, Math.min(MAX_EVIDENCE_M, walkedM));
-  return { alongM, cost, backedM, isRetreating: backedM > (from.isRetreating ? 0 : RETREAT_M) };
+    (turns ? TURN_COST[isRetreating ? 'back' : 'forwards'] : 0) +
+    (isUnbroken && !isRetreating ? slipCost(backedM) - slipCost(from.backedM) : 0) -
+    Math.max(-MAX_EVIDENCE_M, Math.min(MAX_EVIDENCE_M, earnedM));
+  return { alongM, cost, backedM, isRetreating };
 }
 
-function nextGuesses(guesses: Guess[], passes: Pass[], fix: Fix, movedM: number, isSure: boolean) {
-  const evidenceM = Math.min(movedM, MAX_EVIDENCE_M);
-  return passes.map(({ alongM, offsetM }) => {
-    let best = stepTo(guesses[0]!, alongM, movedM, isSure);
-    for (let rank = 1; rank < guesses.length; rank++) {
-      const rival = stepTo(guesses[rank]!, alongM, movedM, isSure);
-      rival.cost += RIVAL_COST * evidenceM;
-      if (rival.cost < best.cost) best = rival;
+/** The cheapest story that ends at this place, facing the given way. */
+function bestStory(guesses: Guess[], alongM: number, isRetreating: boolean, move: Move): Guess {
+  const evidenceM = Math.min(move.movedM, MAX_EVIDENCE_M);
+  let best = stepTo(guesses[0]!, alongM, isRetreating, move);
+  for (let rank = 1; rank < guesses.length; rank++) {
+    const from = guesses[rank]!;
+    // No step can earn more than this.
+    if (from.cost - evidenceM - slipCost(from.backedM) >= best.cost) continue;
+    const rival = stepTo(from, alongM, isRetreating, move);
+    rival.cost += RIVAL_COST * evidenceM;
+    if (rival.cost < best.cost) best = rival;
+  }
+  return best;
+}
+
+function nextGuesses(guesses: Guess[], passes: Pass[], fix: Fix, move: Move): Guess[] {
+  const weightM = Math.max(STRIDE_M, Math.min(move.movedM, MAX_EVIDENCE_M));
+  const next: Guess[] = [];
+  for (const { alongM, offsetM } of passes) {
+    for (const isRetreating of move.isSure ? [false, true] : [false]) {
+      const guess = bestStory(guesses, alongM, isRetreating, move);
+      guess.cost += offsetCost(offsetM, fix) * weightM;
+      next.push(guess);
     }
-    best.cost += offsetCost(offsetM, fix) * Math.max(evidenceM, STRIDE_M);
-    return best;
-  });
+  }
+  return next;
 }
 
 function cheapest(guesses: Guess[]): Guess[] {
@@ -184,7 +209,7 @@ export function place(course: Course, placing: Placing, fix: Fix, silenceMs: num
   if (isOnLine) passes.push(...leadInPasses(course, guesses, fix, limitM));
   else passes = passesInWindows(course, [guesses[0]!], fix, ALONGSIDE_M, Math.min(movedM, 2000));
 
-  const next = cheapest(nextGuesses(guesses, passes, fix, movedM, isSure));
+  const next = cheapest(nextGuesses(guesses, passes, fix, { movedM, isSure }));
   const hasMoved =
     movedM >= (isWeak(fix) ? 2 * fix.acc : STRIDE_M) || silenceMs > STALE_POSITION_MS;
   return {

@@ -20,6 +20,7 @@ const at = (...spots: [east: number, north: number, acc?: number][]) =>
     acc,
     t: MORNING_MS + index * 1000,
   }));
+const retraced = (fixes) => fixes.toReversed().map((fix, index) => ({ ...fix, t: fixes[index].t }));
 const alerts = (steps) => steps.filter((step) => step.alert).length;
 const expectNear = (actual: number, expected: number, within = 15) =>
   expect(Math.abs(actual - expected), `${actual} against ${expected}`).toBeLessThanOrEqual(within);
@@ -205,6 +206,28 @@ describe.each([2, 100])('with a point every %i m', (spacingM) => {
     }
   });
 
+  test.each(['switchbacks', 'zigzags'])('walking 300 m back down %s adds 300 m', (shape) => {
+    const course = along(SHAPES[shape]);
+    const way = walked(SHAPES[shape]);
+    for (const seed of SEEDS) {
+      const up = way.slice(0, 400 + seed * 23);
+      const steps = follow(course, withNoise(inTurn(up, retraced(up.slice(-251))), seed));
+      expectNear(steps.at(-1).alongM, (up.length - 1) * 1.2 - 300, 20);
+      expect(steps.at(-1).isWrongWay).toBe(true);
+    }
+  });
+
+  test('a rest 50 m short of the turning point keeps the outward leg', () => {
+    const way = walked([
+      [2500, 0],
+      [2950, 0],
+    ]);
+    for (const seed of SEEDS.slice(0, 4)) {
+      const steps = follow(outAndBack, withNoise(inTurn(way, stand(offset(2950, 0), 900)), seed));
+      for (const step of steps.slice(way.length)) expectNear(step.remainingM, 3050, 20);
+    }
+  });
+
   test('three fixes at 60 m alert on the third, with the way back', () => {
     const steps = follow(straight, at([2000, 0], [2000, 60], [2001, 60], [2002, 60], [2003, 60]));
     expect(steps.map((step) => step.alert)).toEqual([false, false, false, true, false]);
@@ -225,6 +248,16 @@ describe.each([2, 100])('with a point every %i m', (spacingM) => {
     expect(alerts(follow(straight, fixes))).toBe(1);
     for (const seed of SEEDS)
       expect(alerts(follow(straight, withNoise(fixes, seed)))).toBeLessThan(2);
+  });
+
+  test('after a return that barely counts, the banner comes at 50 m and the alert at 70 m', () => {
+    const norths = [0, 53, 53, 53, 38, 53, 53, 53, 69, 71, 90];
+    const fixes = at(...(norths.map((north) => [100, north]) as any));
+    const minutesApart = fixes.map((fix, index) => ({ ...fix, t: MORNING_MS + index * 240_000 }));
+    for (const steps of [follow(straight, fixes), follow(straight, minutesApart)]) {
+      expect(steps.flatMap((step, index) => (step.alert ? norths[index] : []))).toEqual([53, 71]);
+      expect([steps[4].status, steps[7].status]).toEqual(['on', 'off']);
+    }
   });
 
   test('each real departure gets its alert', () => {

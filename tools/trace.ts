@@ -18,6 +18,11 @@ async function trace([name = '', ...args]: string[]): Promise<void> {
   await command(args);
 }
 
+// A reader such as `head` closes the pipe once it has seen enough.
+process.stdout.on('error', (error: NodeJS.ErrnoException) => {
+  if (error.code !== 'EPIPE') throw error;
+});
+
 trace(process.argv.slice(2)).catch((error: unknown) => {
   console.error(messageOf(error));
   process.exitCode = 1;

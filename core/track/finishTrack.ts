@@ -38,14 +38,27 @@ export function* finishTrack(batches: Iterable<readonly TrackPoint[]>): Steps<Fi
   return { samples, segmentStarts, ...totals.figuresWith([]) };
 }
 
-/** A log has no Start, so its first line stands for it, allowing for lines out of order. */
+/** Lines of a log may be out of order by this much. */
 const DISORDER_MS = 60_000;
+/** A log has no Start, so the earliest of its first lines stands for it. */
+const OPENING_LINES = 10;
+
+/** The app tells a fix from the future by its clock. In a log, only the lines around it can. */
+function isPostdated(entry: JournalEntry, index: number, log: JournalEntry[]): boolean {
+  const next = log[index + 1];
+  const witness = log[index - 1] ?? log[index + 2];
+  if ('event' in entry || !next || !witness) return false;
+  return entry.t - next.t > DISORDER_MS && Math.abs(next.t - witness.t) <= DISORDER_MS;
+}
 
 /** The track that would be saved from a log of fixes, pauses and resumes. */
 export function replayLog(log: readonly JournalEntry[]) {
-  const real = log.filter((entry) => 'event' in entry || isRealFix(entry));
-  const earliestMs = (real[0]?.t ?? 0) - DISORDER_MS;
-  const entries = real.filter(({ t }) => t >= earliestMs).sort((a, b) => a.t - b.t);
+  const real = log
+    .filter((entry) => 'event' in entry || isRealFix(entry))
+    .filter((entry, index, all) => !isPostdated(entry, index, all));
+  const opening = real.slice(0, OPENING_LINES).map(({ t }) => t);
+  const startMs = Math.min(...opening.filter((t) => t >= opening[0]! - DISORDER_MS));
+  const entries = real.filter(({ t }) => t >= startMs).sort((a, b) => a.t - b.t);
   const { state, points } = condition(NOT_STARTED, [
     { t: entries[0]?.t ?? 0, event: 'resume' },
     ...entries,

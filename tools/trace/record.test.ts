@@ -39,6 +39,18 @@ it('records JSON Lines, with its pauses and without a fix from long before', asy
   expect(await trace('walk.jsonl', `${lines.join('\r\n')}\n`)).toEqual(BOTH);
 });
 
+it.each([
+  ['a first line dated tomorrow', 0, 86_400_000],
+  ['a late line from just before the start', 200, -30_000],
+  ['a line dated tomorrow', 200, 86_400_000],
+])('is not changed by %s', async (_, index, afterStartMs) => {
+  const stray = { ...up[0], ...offset(300, 0), t: up[0].t + afterStartMs };
+  const lines = (fixes) => fixes.map((fix) => JSON.stringify(fix)).join('\n\n');
+  expect(await trace('stray.jsonl', lines(up.toSpliced(index, 0, stray)))).toEqual(
+    await trace('clean.jsonl', lines(up)),
+  );
+});
+
 it('takes the segments of a GPX file as pauses', async () => {
   const points = [...up, ...down].map((fix) => ({ ...fix, t: new Date(fix.t).toISOString() }));
   expect(
@@ -52,4 +64,7 @@ it('says what is wrong with a file', async () => {
   );
   const route = writeGpx({ name: 'Plan', points: [offset(0, 0), offset(0, 9)], segmentStarts: [] });
   await expect(trace('plan.gpx', route)).rejects.toThrow('no fixes with times');
+  const points = up.map((fix) => ({ ...fix, t: '2024-03-05T16:45:35Z' }));
+  const stamped = writeGpx({ name: 'Plan', points, segmentStarts: [] });
+  await expect(trace('stamped.gpx', stamped)).rejects.toThrow('No time passes');
 });

@@ -1,5 +1,6 @@
 import { destination, haversineM } from '@/core/geo/sphere';
 import { setAppState } from './fakes/appState';
+import { storage } from './fakes/asyncStorage';
 import { links } from './fakes/linking';
 import { gps } from './fakes/location';
 import { googleMaps } from './fakes/maps';
@@ -36,6 +37,7 @@ test('locate-me follows the user until the map is panned, and the view is back a
   await app.see('Locate me');
   await standAt(destination(HERE, 90, 50));
   await expectNear(ahead);
+  await app.waitFor(() => expect(storage.items.get('camera')).toContain('"zoom":13'));
 
   app = await rig.launch();
   await expectNear(ahead);

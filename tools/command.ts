@@ -18,7 +18,12 @@ Settings are environment variables, such as PORT and DATA_DIR; see docs/server.m
 async function run([command = 'start', ...args]: string[]): Promise<void> {
   // One level under the package's root, both as source and when bundled.
   const webDir = path.join(__dirname, '..', 'dist', 'web');
-  const settings = readSettings({ ...process.env, WEB_DIR: process.env.WEB_DIR || webDir });
+  const settings = readSettings({
+    ...process.env,
+    WEB_DIR: process.env.WEB_DIR || webDir,
+    // In a trial, a line a request would bury the mail that is printed.
+    LOG_LEVEL: process.env.LOG_LEVEL || (command === 'start' ? 'warn' : 'info'),
+  });
   if (command === 'region') return runRegionCommand(args, settings.dataDir);
   if (['help', '--help', '-h'].includes(command)) return console.log(USAGE);
   if (args.length > 0 || !['start', 'server'].includes(command)) throw new Error(USAGE);

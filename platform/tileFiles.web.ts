@@ -16,7 +16,8 @@ export const tileFiles: TileFiles = {
   sizeOf: async (tile) => (await read(tile))?.length ?? 0,
   remove: (tiles) => delMany(tiles.map(tileKey), images),
   async freeBytes() {
-    const { quota = Infinity, usage = 0 } = await navigator.storage.estimate();
+    // Safari has no estimate before version 17.
+    const { quota = Infinity, usage = 0 } = (await navigator.storage.estimate?.()) ?? {};
     return quota - usage;
   },
 };

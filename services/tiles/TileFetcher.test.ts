@@ -180,6 +180,19 @@ describe('the cache', () => {
     expect(findInconsistencies(device)).toEqual([]);
   });
 
+  test.each([
+    [4, ['3', '4', '5', '6']],
+    [0, ['5', '6']],
+  ])('stops growing on a nearly full device, from %i tiles', async (storedBefore, kept) => {
+    const { app, device } = await start({}, 50 * IMAGE.length);
+    for (let x = 1; x <= 6; x++) {
+      if (x > storedBefore) device.freeBytes = 99e6;
+      await app.view(at(x));
+      device.clockOffsetMs += 120_000;
+    }
+    expect([...device.images.keys()].map((key) => key.split('/')[2])).toEqual(kept);
+  });
+
   test('takes a screenful of tiles in a few statements, so that the recorder is not kept waiting', async () => {
     const device = tileDevice({
       layers: [testLayer(provider.url)],

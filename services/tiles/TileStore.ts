@@ -1,5 +1,5 @@
 import PQueue from 'p-queue';
-import { CACHE_MAX_BYTES, ENLARGE_MAX_LEVELS } from '@/config/tiles';
+import { CACHE_MAX_BYTES, ENLARGE_MAX_LEVELS, RESERVED_BYTES } from '@/config/tiles';
 import { ancestorOf, tileKey } from '@/core/tiles/grid';
 import { wholeImageType } from '@/core/tiles/images';
 import type { LayerTotal } from '@/core/tiles/regionPlan';
@@ -22,6 +22,8 @@ import {
 
 /** Small, since the recorder writes to the same database and files are deleted synchronously. */
 const EVICTION_BATCH = 100;
+/** However full the device, the cache may take this share of its cap: a phone shows only files. */
+const LEAST_CACHE_SHARE = 0.04;
 const GATHER_MS = 150;
 const LAST_USED_STEP_MS = 60_000;
 /** Android enlarges a tile by at most this many levels. */
@@ -147,7 +149,7 @@ export class TileStore {
   }
 
   private async write(saves: TileSave[]): Promise<void> {
-    const { database, files, now, cacheMaxBytes = CACHE_MAX_BYTES } = this.options;
+    const { database, files, now } = this.options;
     const rows = saves.map(({ row }) => row);
     const images = saves.flatMap(({ row, image }) => (image ? [{ tile: row, image }] : []));
     if (images.length > 0) {
@@ -155,11 +157,18 @@ export class TileStore {
       await files.write(images);
     }
     await upsertTiles(database, rows, now());
+    await this.trimCache(rows.reduce((total, { bytes }) => total + bytes, 0));
+  }
 
-    for (const { bytes } of rows) this.cacheBytesAtMost += bytes;
-    if (this.cacheBytesAtMost <= cacheMaxBytes) return;
-    this.cacheBytesAtMost = await this.cacheBytes();
-    let excessBytes = this.cacheBytesAtMost - cacheMaxBytes;
+  /** On a nearly full device the cache stops growing, since the rest is a recording's. */
+  private async trimCache(addedBytes: number): Promise<void> {
+    const { cacheMaxBytes = CACHE_MAX_BYTES } = this.options;
+    const isShortOfSpace = (await this.freeBytes()) < RESERVED_BYTES;
+    this.cacheBytesAtMost += addedBytes;
+    if (this.cacheBytesAtMost <= cacheMaxBytes && !isShortOfSpace) return;
+    const cacheBytes = (this.cacheBytesAtMost = await this.cacheBytes());
+    const frozenBytes = Math.max(cacheBytes - addedBytes, cacheMaxBytes * LEAST_CACHE_SHARE);
+    let excessBytes = cacheBytes - Math.min(cacheMaxBytes, isShortOfSpace ? frozenBytes : Infinity);
     let evicted = 1;
     while (excessBytes > 0 && evicted > 0) {
       evicted = await this.evictOldest(Number.MAX_SAFE_INTEGER, ({ bytes }) => {

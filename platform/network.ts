@@ -18,7 +18,8 @@ export function watchConnection(listener: (connection: Connection) => void): () 
     listener({
       isOnline: state.isConnected !== false,
       isMetered:
-        !(state.type === 'wifi' || state.type === 'ethernet') || state.details.isConnectionExpensive,
+        !(state.type === 'wifi' || state.type === 'ethernet') ||
+        state.details.isConnectionExpensive,
     }),
   );
 }

@@ -4,7 +4,8 @@ import type { Connection } from './network';
 // the browser's own online and offline events.
 export function watchConnection(listener: (connection: Connection) => void): () => void {
   const link = (navigator as { connection?: EventTarget & { type?: string } }).connection;
-  const report = () => listener({ isOnline: navigator.onLine, isMetered: link?.type === 'cellular' });
+  const report = () =>
+    listener({ isOnline: navigator.onLine, isMetered: link?.type === 'cellular' });
   const stop = new AbortController();
   window.addEventListener('online', report, { signal: stop.signal });
   window.addEventListener('offline', report, { signal: stop.signal });

@@ -7,7 +7,11 @@ const loads: Promise<void>[] = [];
 /** A store of small settings that survives a restart. */
 export function createPersistedStore<State extends object>(name: string, initial: State) {
   const store = create<State>()(
-    persist(() => initial, { name, storage: createJSONStorage(() => keyValue), skipHydration: true }),
+    persist(() => initial, {
+      name,
+      storage: createJSONStorage(() => keyValue),
+      skipHydration: true,
+    }),
   );
   loads.push(Promise.resolve(store.persist.rehydrate()));
   return store;

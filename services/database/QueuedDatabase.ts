@@ -21,7 +21,9 @@ async function migrate(sql: Sql): Promise<void> {
   const [row] = await sql.all<{ user_version: number }>('PRAGMA user_version');
   const version = row?.user_version ?? 0;
   if (version > MIGRATIONS.length) {
-    throw new Error('Your data was saved by a newer version of the app. Update the app to open it.');
+    throw new Error(
+      'Your data was saved by a newer version of the app. Update the app to open it.',
+    );
   }
   for (let next = version; next < MIGRATIONS.length; next++) {
     await inTransaction(sql, () =>

@@ -1,7 +1,11 @@
 import { BackHandler } from 'react-native';
 
-/** The newest listener is asked first; returning true ends the matter. */
-export function watchBackButton(listener: () => boolean): () => void {
-  const subscription = BackHandler.addEventListener('hardwareBackPress', listener);
+/** The newest watcher is asked first. One that has an action to offer ends the matter. */
+export function watchBackButton(actionNow: () => (() => void) | undefined): () => void {
+  const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+    const action = actionNow();
+    action?.();
+    return action !== undefined;
+  });
   return () => subscription.remove();
 }

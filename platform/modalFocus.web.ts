@@ -31,7 +31,8 @@ export function holdFocus(dialog: unknown, opener: unknown): (() => void) | unde
   if (!dialog.contains(document.activeElement)) dialog.focus({ preventScroll: true });
   return () => {
     dialogs = dialogs.filter((other) => other !== dialog);
-    const isUnclaimed = [document.body, dialog].some((one) => one === document.activeElement);
+    const focused = document.activeElement;
+    const isUnclaimed = focused === document.body || dialog.contains(focused);
     if (isUnclaimed && opener instanceof HTMLElement) opener.focus({ preventScroll: true });
   };
 }

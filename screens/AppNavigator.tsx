@@ -78,11 +78,14 @@ function Tabs() {
   return (
     <Tab.Navigator
       tabBar={tabBar}
+      backBehavior={Platform.OS === 'web' ? 'fullHistory' : 'firstRoute'}
       screenLayout={guarded}
       screenOptions={({ route }) => ({
         headerShown: false,
         title: route.name,
         tabBarAccessibilityLabel: route.name,
+        // The bar's height is fixed, and would cut larger labels off.
+        tabBarAllowFontScaling: false,
         tabBarInactiveTintColor: colors.textMuted,
         tabBarLabelStyle: {
           fontFamily: 'System',

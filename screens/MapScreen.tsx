@@ -1,5 +1,6 @@
 import { useCallback, useEffect, useEffectEvent, useMemo, useRef, useState } from 'react';
 import { AddDrawer } from '@/components/home/AddDrawer';
+import { SampleIslandHint } from '@/components/home/SampleIslandHint';
 import { SearchBarButton } from '@/components/home/SearchBarButton';
 import { MapButton } from '@/components/map/MapButton';
 import { MapStage } from '@/components/map/MapStage';
@@ -11,10 +12,11 @@ import { useRegionOutlines } from '@/hooks/useRegionOutlines';
 import { useSavedShapes } from '@/hooks/useSavedShapes';
 import { MARKER_DEFAULTS } from '@/services/places/MarkerService';
 import { select } from '@/services/places/PlaceService';
-import { startingCamera } from '@/services/places/StartingCamera';
+import { keepCamera, startingCamera } from '@/services/places/StartingCamera';
 import { useCameraStore } from '@/stores/cameraStore';
 import { usePlaceStore } from '@/stores/placeStore';
 import { usePositionStore } from '@/stores/positionStore';
+import { useServerStore } from '@/stores/serverStore';
 import { colors } from '@/style/theme';
 import type { MapViewport } from '@/types/geo';
 import type { MapHandle, MapPin, MapTarget } from '@/types/map';
@@ -74,26 +76,30 @@ export function MapScreen() {
   });
   useEffect(() => showSelection(), [selection, hasPlace, marker]);
 
-  // On a first launch, the first fix may come after the map has opened somewhere else.
+  // On a first launch, the first fix or word of the sample island may come after the map has opened.
+  const isDemo = useServerStore(({ demo }) => demo);
   const hasFix = usePositionStore(({ fix }) => fix !== null);
   const isUnplaced = useCameraStore(({ lastCamera }) => lastCamera === null);
 
   function keepViewport(next: MapViewport) {
-    const { center, zoom, headingDeg } = next;
-    // The first view is not the user's choice, and may be a guess made without a position.
-    if (viewport) useCameraStore.setState({ lastCamera: { center, zoom, headingDeg } });
+    keepCamera(next);
     setViewport(next);
   }
 
   return (
     <MapStage
       ref={map}
-      initialTarget={hasFix && isUnplaced ? startingCamera() : undefined}
+      initialTarget={(hasFix || isDemo) && isUnplaced && !place ? startingCamera() : undefined}
       lines={lines}
       areas={saved.areas}
       pins={selectedPin ? [...markerPins, selectedPin] : markerPins}
       isUserPressable
-      top={<SearchBarButton />}
+      top={
+        <>
+          <SearchBarButton />
+          {isDemo && viewport && !place && <SampleIslandHint center={viewport.center} />}
+        </>
+      }
       buttons={
         !place && (
           <MapButton icon="add" label="Add" fill={colors.blue} onPress={() => setIsAdding(true)} />

@@ -1,3 +1,4 @@
+import { startChoiceKeys } from '@/platform/choiceKeys';
 import { watchConnection } from '@/platform/network';
 import { keepAppForOffline } from '@/platform/offlineShell';
 import { claimTab } from '@/platform/singleTab';
@@ -20,6 +21,7 @@ const JOBS: Record<string, () => unknown> = {
   Sync: startSync,
   'GPX import': startGpxIntake,
   Links: startPlaceLinks,
+  'The keyboard': startChoiceKeys,
   'Offline use': keepAppForOffline,
 };
 

@@ -6,6 +6,13 @@ export interface Notice {
   action?: { label: string; onPress: () => void };
 }
 
+/** A snackbar stands on `footPx`, measured from the top of the window, between two margins. */
+export interface NoticeSpot {
+  footPx: number;
+  leftPx: number;
+  rightPx: number;
+}
+
 export interface Question<Answer extends string = string> {
   title: string;
   message?: string;
@@ -15,11 +22,16 @@ export interface Question<Answer extends string = string> {
 
 interface Feedback {
   notice: Notice | null;
+  noticeSpot: NoticeSpot | null;
   /** Shown one at a time, oldest first. */
   questions: (Question & { settle: (answer: string | null) => void })[];
 }
 
-export const useFeedbackStore = create<Feedback>(() => ({ notice: null, questions: [] }));
+export const useFeedbackStore = create<Feedback>(() => ({
+  notice: null,
+  noticeSpot: null,
+  questions: [],
+}));
 
 /** Shows a snackbar. */
 export function notify(message: string, action?: Notice['action']): void {
@@ -31,7 +43,9 @@ export function notifyFailure(whatFailed: string, error: unknown): void {
 }
 
 /** Shows a dialog. Resolves to null when it is dismissed. */
-export function ask<const Answer extends string>(question: Question<Answer>): Promise<Answer | null> {
+export function ask<const Answer extends string>(
+  question: Question<Answer>,
+): Promise<Answer | null> {
   return new Promise((resolve) => {
     const entry = {
       ...question,

@@ -6,6 +6,7 @@ import {
   ScrollView,
   StyleSheet,
   Text,
+  useWindowDimensions,
   View,
 } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
@@ -17,10 +18,13 @@ import { useBackAction } from '@/hooks/useBackAction';
 import { useBottomInset } from '@/hooks/useBottomInset';
 import { useIsKeyboardOpen } from '@/hooks/useIsKeyboardOpen';
 import { useIsWide } from '@/hooks/useIsWide';
-import { colors, radius, shadow, shadowAbove, sizes, space, text } from '@/style/theme';
+import { useModalFocus } from '@/hooks/useModalFocus';
+import { card, colors, radius, shadow, shadowAbove, sizes, space, text } from '@/style/theme';
 import { DrawerSpace } from './DrawerSpace';
 
 const SWIPE_PX = 40;
+/** The title's longest word must fit, or what stands beside it moves to a line of its own. */
+const TITLE_MIN_PX = 104;
 
 interface DrawerProps {
   title?: string;
@@ -39,10 +43,11 @@ interface DrawerProps {
   startsExpanded?: boolean;
 }
 
-/** The one drawer: a bottom sheet on phones, a panel on the left of a wide window. */
+/** The one drawer: a bottom sheet on phones, a card on the left of a wide window. */
 export function Drawer(props: DrawerProps) {
   const { title, subtitle, children, more, footer, headerRight, onClose, isModal } = props;
   const isWide = useIsWide();
+  const { fontScale } = useWindowDimensions();
   const isKeyboardOpen = useIsKeyboardOpen();
   const insets = useSafeAreaInsets();
   const screenBottomInset = useBottomInset();
@@ -53,6 +58,7 @@ export function Drawer(props: DrawerProps) {
   const id = useId();
   useEffect(() => () => reportHeight(id, null), [id, reportHeight]);
   useBackAction(onClose);
+  const focusRef = useModalFocus();
   // KeyboardAvoidingView knows nothing of a keyboard that was open before it.
   useLayoutEffect(() => {
     if (isModal) Keyboard.dismiss();
@@ -77,17 +83,21 @@ export function Drawer(props: DrawerProps) {
   const overflows = roomPx > 0 && contentPx > roomPx + 1;
   const canExpand = !isWide && (Boolean(more) || (!isModal && (overflows || isExpanded)));
   const bottomInset = isKeyboardOpen ? 0 : isModal ? insets.bottom : screenBottomInset;
+  const peek = fontScale > 1.2 ? ('64%' as const) : ('56%' as const);
   const shape = isWide
-    ? [isModal ? styles.dialog : styles.panel, { paddingTop: space.s + (isModal ? 0 : insets.top) }]
-    : [styles.sheet, { maxHeight: isTall ? ('88%' as const) : ('56%' as const) }];
+    ? isModal
+      ? styles.dialog
+      : [styles.panel, { marginTop: space.m + insets.top }]
+    : [styles.sheet, { maxHeight: isTall ? ('88%' as const) : peek }];
 
   const drawer = (
     <KeyboardAvoidingView behavior="padding" style={[styles.layer, isModal && styles.scrim]}>
       {isModal && (
         <Pressable aria-hidden tabIndex={-1} style={StyleSheet.absoluteFill} onPress={onClose} />
       )}
-      <View style={[styles.room, isModal && isWide && styles.centred]}>
+      <View style={[styles.room, isWide && (isModal ? styles.centred : styles.fromTop)]}>
         <Animated.View
+          ref={isModal ? focusRef : undefined}
           role={isModal ? 'dialog' : 'region'}
           aria-modal={isModal}
           aria-label={title}
@@ -103,15 +113,22 @@ export function Drawer(props: DrawerProps) {
               )}
               {(title !== undefined || onClose || canExpand) && (
                 <View style={styles.header}>
-                  <View style={styles.titles}>
-                    {title !== undefined && (
-                      <Text role="heading" style={text.title} numberOfLines={2}>
-                        {title}
-                      </Text>
-                    )}
-                    {subtitle ? <Text style={text.note}>{subtitle}</Text> : null}
+                  <View style={styles.heading}>
+                    <View style={[styles.titles, { minWidth: TITLE_MIN_PX * fontScale }]}>
+                      {title !== undefined && (
+                        <Text
+                          role="heading"
+                          style={text.title}
+                          numberOfLines={2}
+                          maxFontSizeMultiplier={1.3}
+                        >
+                          {title}
+                        </Text>
+                      )}
+                      {subtitle ? <Text style={text.note}>{subtitle}</Text> : null}
+                    </View>
+                    {headerRight}
                   </View>
-                  {headerRight}
                   {canExpand ? (
                     <IconButton
                       icon={isExpanded ? 'expand-more' : 'expand-less'}
@@ -133,7 +150,7 @@ export function Drawer(props: DrawerProps) {
             </View>
           </GestureDetector>
           <ScrollView
-            tabIndex={0}
+            tabIndex={overflows ? 0 : -1}
             style={[styles.scroller, overflows && styles.cutOff]}
             onLayout={({ nativeEvent }) => setRoomPx(nativeEvent.layout.height)}
             onContentSizeChange={(_, heightPx) => setContentPx(heightPx)}
@@ -156,14 +173,27 @@ const styles = StyleSheet.create({
   scrim: { backgroundColor: colors.scrim },
   room: { flex: 1, justifyContent: 'flex-end', pointerEvents: 'box-none' },
   centred: { justifyContent: 'center', alignItems: 'center' },
+  fromTop: { justifyContent: 'flex-start' },
   drawer: { backgroundColor: colors.white },
   sheet: {
     ...shadowAbove,
     borderTopLeftRadius: radius.drawer,
     borderTopRightRadius: radius.drawer,
   },
-  panel: { ...shadow, flex: 1, width: sizes.panelWidth },
-  dialog: { ...shadow, width: 440, maxHeight: '90%', borderRadius: radius.drawer },
+  panel: {
+    ...card,
+    flexShrink: 1,
+    width: sizes.panelWidth - space.m,
+    margin: space.m,
+    paddingTop: space.s,
+  },
+  dialog: {
+    ...shadow,
+    width: 440,
+    maxHeight: '90%',
+    paddingTop: space.s,
+    borderRadius: radius.drawer,
+  },
   grip: { alignItems: 'center', paddingTop: space.s, paddingBottom: space.xs },
   handle: { width: 40, height: 4, borderRadius: 2, backgroundColor: colors.line },
   header: {
@@ -173,6 +203,7 @@ const styles = StyleSheet.create({
     paddingLeft: space.l,
     paddingRight: space.xs,
   },
+  heading: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
   titles: { flex: 1 },
   scroller: { flexGrow: 0, flexShrink: 1, borderBottomWidth: 1, borderColor: 'transparent' },
   cutOff: { borderColor: colors.line },

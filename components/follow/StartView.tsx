@@ -30,7 +30,7 @@ interface StartViewProps {
 export function StartView({ kind, record }: StartViewProps) {
   const units = useUnits();
   const [isReversed, setIsReversed] = useState(false);
-  const [isStarting, setIsStarting] = useState(false);
+  const [starting, setStarting] = useState<'following' | 'both' | null>(null);
   const canRecord = useRecordingStore(({ recording }) => recording === null);
   const course = useMemo(() => {
     const line = lineOf(record);
@@ -39,10 +39,10 @@ export function StartView({ kind, record }: StartViewProps) {
   const { lines, ends, target } = useCourseShapes(course, 0);
 
   async function start(alsoRecord: boolean) {
-    setIsStarting(true);
+    setStarting(alsoRecord ? 'both' : 'following');
     const plan = { kind, routeId: record.id, name: record.name, isReversed };
     if ((await startFollowing(course, plan)) && alsoRecord) await startRecording();
-    setIsStarting(false);
+    setStarting(null);
   }
 
   return (
@@ -56,7 +56,8 @@ export function StartView({ kind, record }: StartViewProps) {
               <Button
                 label="Start and record"
                 variant="secondary"
-                isDisabled={isStarting}
+                isBusy={starting === 'both'}
+                isDisabled={starting === 'following'}
                 style={grow}
                 onPress={() => start(true)}
               />
@@ -64,7 +65,8 @@ export function StartView({ kind, record }: StartViewProps) {
             <Button
               label="Start"
               icon="navigation"
-              isBusy={isStarting}
+              isBusy={starting === 'following'}
+              isDisabled={starting === 'both'}
               style={grow}
               onPress={() => start(false)}
             />

@@ -6,6 +6,7 @@ import { Segments } from '@/components/ui/Segments';
 import { Strip } from '@/components/ui/Strip';
 import { OUTDOOR_LAYER_ID } from '@/config/layers';
 import { groupByRegion, isInRegions, reaches } from '@/core/tiles/layerChoice';
+import { useIsShort } from '@/hooks/useIsShort';
 import { useIsLocked, useMapLayers } from '@/hooks/useMapLayers';
 import { requireFeature } from '@/services/account/GateService';
 import { openScreen } from '@/services/navigation';
@@ -43,6 +44,7 @@ export function LayerDrawer({ viewport, onClose }: LayerDrawerProps) {
   const regions = useRegionStore((state) => state.regions);
   const isOnline = useConnectionStore((state) => state.isOnline);
   const isLocked = useIsLocked();
+  const isShort = useIsShort();
   const [tab, setTab] = useState<'base' | 'overlay'>('base');
   const [showsLegend, setShowsLegend] = useState(false);
   // Fixed at opening, so that rows do not jump while the map is moved behind the drawer.
@@ -72,6 +74,7 @@ export function LayerDrawer({ viewport, onClose }: LayerDrawerProps) {
   return (
     <Drawer
       title="Map layers"
+      startsExpanded={isShort}
       onClose={onClose}
       footer={
         <ButtonRow>

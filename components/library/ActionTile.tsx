@@ -36,7 +36,9 @@ export function ActionTile({
           <Icon name={icon} color={color} />
         )}
       </View>
-      <Text style={[styles.label, { color }]}>{label}</Text>
+      <Text style={[styles.label, { color }]} maxFontSizeMultiplier={1.15}>
+        {label}
+      </Text>
     </Pressable>
   );
 }

@@ -1,11 +1,12 @@
 import { memo } from 'react';
-import { StyleSheet, Text, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, Text, View } from 'react-native';
 import { Drawer } from '@/components/drawers/Drawer';
 import { ElevationProfile } from '@/components/profile/ElevationProfile';
 import { FigureRow } from '@/components/ui/FigureRow';
 import { lineOf } from '@/core/geo/line';
 import { dateOf } from '@/core/library/arrange';
 import type { Spot } from '@/core/profile/spotAlong';
+import { useIsShort } from '@/hooks/useIsShort';
 import { useIsWide } from '@/hooks/useIsWide';
 import { useUnits } from '@/hooks/useUnits';
 import { colors, space, text } from '@/style/theme';
@@ -15,7 +16,6 @@ import { LineActions } from './LineActions';
 import { mainFigures, otherFigures } from './lineFigures';
 
 const CHART_PX = { wide: 200, tall: 116, short: 76 };
-const TALL_FROM_PX = 740;
 
 interface LineDrawerProps {
   kind: LineKind;
@@ -26,7 +26,7 @@ interface LineDrawerProps {
 export const LineDrawer = memo(function LineDrawer({ kind, record, onScrub }: LineDrawerProps) {
   const units = useUnits();
   const isWide = useIsWide();
-  const isTall = useWindowDimensions().height >= TALL_FROM_PX;
+  const isShort = useIsShort();
   const source = 'source' in record ? record.source : 'recorded';
   return (
     <Drawer
@@ -53,7 +53,7 @@ export const LineDrawer = memo(function LineDrawer({ kind, record, onScrub }: Li
       <FigureRow figures={mainFigures(record, units)} />
       <ElevationProfile
         line={lineOf(record)}
-        height={CHART_PX[isWide ? 'wide' : isTall ? 'tall' : 'short']}
+        height={CHART_PX[isWide ? 'wide' : isShort ? 'short' : 'tall']}
         onScrub={onScrub}
       />
     </Drawer>

@@ -1,6 +1,7 @@
 import { Pressable, StyleSheet, View } from 'react-native';
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { tapFeedback } from '@/platform/tapFeedback';
+import { tooltipRef } from '@/platform/tooltip';
 import { colors, pressed, shadow, sizes } from '@/style/theme';
 
 interface MapButtonProps {
@@ -23,6 +24,7 @@ export function MapButton({
 }: MapButtonProps) {
   return (
     <Pressable
+      ref={tooltipRef(label)}
       role="button"
       aria-label={label}
       onPress={() => {

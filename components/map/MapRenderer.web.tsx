@@ -132,7 +132,7 @@ export function MapRenderer({ ref, ...props }: MapRendererProps) {
       ref={container}
       data-testid="map"
       data-camera={map && [center.lat, center.lon, zoom, headingDeg].join()}
-      style={{ position: 'absolute', inset: 0 }}
+      style={{ position: 'absolute', inset: 0, isolation: 'isolate' }}
     >
       {map && pins.map((pin) => <WebPin key={`${pin.id} ${pin.look.kind}`} map={map} {...pin} />)}
     </div>

@@ -6,13 +6,11 @@ import {
   useEffect,
   useEffectEvent,
   useImperativeHandle,
-  useMemo,
   useState,
 } from 'react';
 import { Platform, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { DrawerSpace } from '@/components/drawers/DrawerSpace';
-import { LayerCredit } from '@/components/layers/LayerCredit';
 import { LayerDrawer } from '@/components/layers/LayerDrawer';
 import { LayerNotice } from '@/components/layers/LayerNotice';
 import { Button } from '@/components/ui/Button';
@@ -21,15 +19,17 @@ import { Strip } from '@/components/ui/Strip';
 import { positionAtOffset, type Size } from '@/core/geo/camera';
 import { useBottomInset } from '@/hooks/useBottomInset';
 import { useIsWide } from '@/hooks/useIsWide';
+import { useNoticeSpot } from '@/hooks/useNoticeSpot';
 import { startingCamera } from '@/services/places/StartingCamera';
 import { colors, radius, shadow, sizes, space } from '@/style/theme';
 import type { LatLon, MapViewport } from '@/types/geo';
 import type { MapHandle, MapShapes, MapTarget } from '@/types/map';
 import { MapButton } from './MapButton';
+import { MapCorner } from './MapCorner';
 import { MapRenderer } from './MapRenderer';
-import { ScaleBar } from './ScaleBar';
 import { StrokeSurface } from './StrokeSurface';
 import { useCameraTracking } from './useCameraTracking';
+import { useDrawnAreas } from './useDrawnAreas';
 import { useDrawnLines } from './useDrawnLines';
 import { useMapCamera } from './useMapCamera';
 import { useUserOnMap } from './useUserOnMap';
@@ -105,6 +105,10 @@ function SizedStage({ ref, size, ...props }: MapStageProps & { size: Size }) {
   const left = isWide && drawerPx > 0 ? sizes.panelWidth : 0;
   const bottom = Math.max(bottomInset, isWide ? 0 : drawerPx);
   const padding = { top: topInset + topPx, right: 0, bottom, left };
+  const hasRoom = size.height - bottom > 220;
+  const hasButtons = hasRoom && (isWide || !isPickingLayer);
+  const rightPx = hasButtons ? sizes.mapButton + space.m : 0;
+  useNoticeSpot({ footPx: size.height - bottom, leftPx: left, rightPx });
 
   const [start] = useState(startingCamera);
   const { renderer, viewport, isSettled, ...camera } = useMapCamera(
@@ -140,8 +144,7 @@ function SizedStage({ ref, size, ...props }: MapStageProps & { size: Size }) {
   }, [viewport, isSettled]);
 
   const drawnLines = useDrawnLines(lines, viewport, size);
-  const drawnAreas = useMemo(() => areas.filter((area) => area.vertices.length > 2), [areas]);
-  const hasRoom = size.height - bottom > 220;
+  const drawnAreas = useDrawnAreas(areas);
 
   return (
     <DrawerSpace value={reportDrawer}>
@@ -210,22 +213,26 @@ function SizedStage({ ref, size, ...props }: MapStageProps & { size: Size }) {
                 onPress={tracking.locate}
               />
             )}
-            <ScaleBar camera={viewport} />
-            <LayerCredit viewport={viewport} />
+            <MapCorner
+              viewport={viewport}
+              hasScale={hasRoom}
+              panelWidthPx={left}
+              belowPanelPx={size.height - topInset - drawerPx}
+            />
           </View>
-          {hasRoom && (
+          {hasButtons && (
             <View style={styles.buttons}>
-              <MapButton icon="layers" label="Map layers" onPress={() => setIsPickingLayer(true)} />
-              {tracking.compass && (
-                <MapButton {...tracking.compass} iconRotationDeg={-viewport.headingDeg} />
-              )}
+              {props.buttons}
               <MapButton
                 icon="my-location"
                 label={tracking.isTracking ? 'Following your position' : 'Locate me'}
                 fill={tracking.isTracking && user.fix ? colors.green : undefined}
                 onPress={tracking.locate}
               />
-              {props.buttons}
+              {tracking.compass && (
+                <MapButton {...tracking.compass} iconRotationDeg={-viewport.headingDeg} />
+              )}
+              <MapButton icon="layers" label="Map layers" onPress={() => setIsPickingLayer(true)} />
             </View>
           )}
         </View>
@@ -277,11 +284,11 @@ const styles = StyleSheet.create({
     borderRadius: radius.pill,
     marginBottom: space.xs,
   },
-  // Where a drawer leaves little height, the stack wraps into a second column.
+  // Stacked from the foot. Where a drawer leaves little height, the last go into a second column.
   buttons: {
-    flexWrap: 'wrap',
-    alignContent: 'flex-end',
-    justifyContent: 'flex-end',
+    flexDirection: 'column-reverse',
+    flexWrap: 'wrap-reverse',
+    alignContent: 'flex-start',
     gap: sizes.mapButtonGap,
     paddingBottom: space.xs,
     pointerEvents: 'box-none',

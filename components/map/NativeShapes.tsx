@@ -6,9 +6,9 @@ import { metresPerPixel } from '@/core/geo/mercator';
 import { withOpacity } from '@/style/inkOn';
 import { colors } from '@/style/theme';
 import type { LatLon } from '@/types/geo';
-import type { MapArea, MapLine, MapPin, PinLook } from '@/types/map';
+import type { MapArea, MapLine, MapPin } from '@/types/map';
 import { PinView, standsOnTip } from './PinView';
-import { AREA_FILL_OPACITY, AREA_OUTLINE_PX, LINE_WIDTH_PX } from './rendererContract';
+import { AREA_FILL_OPACITY, AREA_OUTLINE_PX, LINE_WIDTH_PX, PIN_RANKS } from './rendererContract';
 
 const DASHES_PX = [12, 10];
 /** iOS builds each dash of a line, in view or not. */
@@ -16,18 +16,9 @@ const LONGEST_DASHED_PX = 40_000;
 const CASING_PX = 3;
 // Long enough for the icon font to be drawn before the pin's snapshot is frozen.
 const SNAPSHOT_MS = 600;
-// Tile layers lie below zero.
-const Z_INDEX = { area: 1, casing: 2, line: 3, pin: 1_000_000 };
 // Fabric sorts the map's children by zIndex, so one that changed would take shapes off the map and
-// put them back. That ends a drag, and loses a polygon for good on iOS.
-const PIN_RANKS: Record<PinLook['kind'], number> = {
-  cluster: 0,
-  marker: 1,
-  dot: 2,
-  user: 3,
-  midpoint: 4,
-  handle: 5,
-};
+// put them back. That ends a drag, and loses a polygon for good on iOS. Tile layers lie below zero.
+const Z_INDEX = { area: 1, casing: 2, line: 3, pin: 1_000_000 };
 
 export const toLatLng = ({ lat, lon }: LatLon): LatLng => ({ latitude: lat, longitude: lon });
 export const toLatLon = ({ latitude, longitude }: LatLng): LatLon => ({

@@ -4,6 +4,7 @@ import { createPortal } from 'react-dom';
 import { wrapLon } from '@/core/geo/sphere';
 import type { MapPin } from '@/types/map';
 import { PinView, standsOnTip } from './PinView';
+import { PIN_RANKS } from './rendererContract';
 
 interface WebPinProps extends MapPin {
   map: MapLibre;
@@ -59,11 +60,12 @@ export function WebPin({ map, id, position, label, look, rotationDeg, ...handler
     const cursor = isDraggable ? 'grab' : 'pointer';
     element.style.setProperty('cursor', cursor);
     element.style.setProperty('pointer-events', isInteractive ? 'auto' : 'none');
+    element.style.setProperty('z-index', String(PIN_RANKS[look.kind]));
     element.setAttribute('role', isInteractive ? 'button' : 'img');
     element.setAttribute('tabindex', isInteractive ? '0' : '-1');
     element.setAttribute('aria-label', label);
     element.setAttribute('data-testid', `map-pin:${id}`);
-  }, [marker, id, label, isDraggable, isInteractive]);
+  }, [marker, id, label, look.kind, isDraggable, isInteractive]);
 
   useEffect(() => {
     marker

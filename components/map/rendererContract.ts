@@ -1,6 +1,6 @@
 import type { Ref } from 'react';
 import type { Camera, LatLon, MapViewport } from '@/types/geo';
-import type { MapShapes } from '@/types/map';
+import type { MapShapes, PinLook } from '@/types/map';
 
 export interface RendererHandle {
   setCamera(camera: Camera, isAnimated: boolean): void;
@@ -21,6 +21,16 @@ export interface MapRendererProps extends Required<MapShapes> {
   onLongPress?: (position: LatLon) => void;
   onStatus: (status: 'ready' | 'unavailable') => void;
 }
+
+/** A higher rank lies on top. */
+export const PIN_RANKS: Record<PinLook['kind'], number> = {
+  cluster: 0,
+  marker: 1,
+  dot: 2,
+  user: 3,
+  midpoint: 4,
+  handle: 5,
+};
 
 export const CAMERA_MOVE_MS = 450;
 export const LINE_WIDTH_PX = 4;

@@ -81,7 +81,7 @@ export function RegionCard({ region, onShow }: RegionCardProps) {
         </Pressable>
         {isDone ? (
           <IconButton
-            icon="build-circle"
+            icon="refresh"
             label={`Check and repair ${name}`}
             color={colors.blueInk}
             isDisabled={isChecking}

@@ -51,8 +51,12 @@ function ActiveStrip({ recording }: ActiveStripProps) {
       style={(state) => [styles.strip, { backgroundColor: look.fill }, state.pressed && pressed]}
     >
       <Icon name={look.icon} size={20} color={look.ink} />
-      <Text style={[styles.label, { color: look.ink }]}>{label}</Text>
-      <Text style={[styles.figures, { color: look.ink }]}>{figures}</Text>
+      <Text style={[styles.label, { color: look.ink }]} maxFontSizeMultiplier={1.2}>
+        {label}
+      </Text>
+      <Text style={[styles.figures, { color: look.ink }]} maxFontSizeMultiplier={1.2}>
+        {figures}
+      </Text>
       <Icon name="chevron-right" size={20} color={look.ink} />
     </Pressable>
   );
@@ -67,5 +71,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.m,
   },
   label: { ...text.note, flex: 1, fontWeight: '600' },
-  figures: { ...text.label, fontVariant: ['tabular-nums'] },
+  figures: { ...text.note, fontWeight: '700', fontVariant: ['tabular-nums'] },
 });

@@ -36,8 +36,12 @@ export function SimulationBar({ line }: SimulationBarProps) {
   return (
     <View role="group" aria-label="Simulated walk" style={styles.bar}>
       <View style={styles.titles}>
-        <Text style={styles.title}>Simulated walk</Text>
-        <Text style={styles.caption}>Not your position</Text>
+        <Text style={styles.title} numberOfLines={1} adjustsFontSizeToFit>
+          Simulated
+        </Text>
+        <Text style={styles.caption} numberOfLines={1} adjustsFontSizeToFit>
+          Not the GPS
+        </Text>
       </View>
       <Button
         label={`${speed}×`}

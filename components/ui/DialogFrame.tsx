@@ -10,6 +10,7 @@ import {
 } from 'react-native';
 import { Portal } from 'react-native-paper';
 import { useBackAction } from '@/hooks/useBackAction';
+import { useModalFocus } from '@/hooks/useModalFocus';
 import { card, colors, space, text } from '@/style/theme';
 import { ButtonRow } from './Button';
 
@@ -26,11 +27,12 @@ export function DialogFrame({ title, children, buttons, onDismiss }: DialogFrame
   useBackAction(() => onDismiss?.());
   // KeyboardAvoidingView knows nothing of a keyboard that was open before it.
   useLayoutEffect(() => Keyboard.dismiss(), []);
+  const focusRef = useModalFocus();
   return (
     <Portal>
       <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
         <Pressable aria-hidden tabIndex={-1} style={StyleSheet.absoluteFill} onPress={onDismiss} />
-        <View role="dialog" aria-modal aria-label={title} style={styles.dialog}>
+        <View ref={focusRef} role="dialog" aria-modal aria-label={title} style={styles.dialog}>
           <Text role="heading" aria-level={2} style={text.title}>
             {title}
           </Text>

@@ -9,14 +9,23 @@ import { DialogFrame } from './DialogFrame';
 const NOTICE_MS = 4000;
 const READING_MS_PER_CHAR = 50;
 const ACTION_MS = 4000;
+const BELOW_HEADER_PX = 60;
 
 const dismissNotice = () => useFeedbackStore.setState({ notice: null });
 
 /** Draws what `notify`, `ask` and `confirm` were given. */
 export function FeedbackHost() {
-  const { notice, questions } = useFeedbackStore();
+  const { notice, noticeSpot, questions } = useFeedbackStore();
   const { top } = useSafeAreaInsets();
   const [question] = questions;
+  const place = noticeSpot
+    ? {
+        top,
+        minHeight: noticeSpot.footPx - top,
+        left: noticeSpot.leftPx,
+        right: noticeSpot.rightPx,
+      }
+    : { top: top + BELOW_HEADER_PX, left: 0, right: 0 };
   return (
     <>
       {question && (
@@ -45,7 +54,6 @@ export function FeedbackHost() {
       )}
       {notice && (
         <Portal key={notice.message}>
-          {/* At the top, because the bottom holds Stop, Pause and the tabs. */}
           <Snackbar
             visible
             duration={
@@ -55,7 +63,7 @@ export function FeedbackHost() {
             }
             onDismiss={dismissNotice}
             action={notice.action}
-            wrapperStyle={[styles.wrapper, { top: top + 60 }]}
+            wrapperStyle={[styles.wrapper, place]}
             style={[styles.snackbar, !notice.action && styles.passive]}
           >
             {notice.message}
@@ -67,7 +75,14 @@ export function FeedbackHost() {
 }
 
 const styles = StyleSheet.create({
-  wrapper: { bottom: 'auto', paddingBottom: 0, alignItems: 'center', paddingHorizontal: space.m },
+  wrapper: {
+    width: 'auto',
+    bottom: 'auto',
+    paddingBottom: 0,
+    paddingHorizontal: space.s,
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+  },
   snackbar: { width: '100%', maxWidth: 480 },
   passive: { pointerEvents: 'none' },
 });

@@ -1,4 +1,5 @@
 import { Pressable, StyleSheet } from 'react-native';
+import { tooltipRef } from '@/platform/tooltip';
 import { colors, pressed, sizes } from '@/style/theme';
 import { Icon, type IconName } from './Icon';
 
@@ -21,6 +22,7 @@ export function IconButton({
 }: IconButtonProps) {
   return (
     <Pressable
+      ref={tooltipRef(label)}
       role="button"
       aria-label={label}
       disabled={isDisabled}

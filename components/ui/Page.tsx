@@ -1,7 +1,15 @@
-import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView, StyleSheet, Text, View } from 'react-native';
-import { useBottomInset } from '@/hooks/useBottomInset';
+import { type ReactNode, useState } from 'react';
+import {
+  KeyboardAvoidingView,
+  type LayoutChangeEvent,
+  ScrollView,
+  StyleSheet,
+  Text,
+  View,
+} from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useBottomInset } from '@/hooks/useBottomInset';
+import { useNoticeSpot } from '@/hooks/useNoticeSpot';
 import { colors, radius, sizes, space, text } from '@/style/theme';
 import { IconButton } from './IconButton';
 
@@ -18,9 +26,16 @@ interface PageProps {
 export function Page({ title, children, onBack, headerRight, hasOwnList }: PageProps) {
   const { top } = useSafeAreaInsets();
   const bottom = useBottomInset();
+  const [headerPx, setHeaderPx] = useState(0);
+  const [bodyPx, setBodyPx] = useState(0);
+  useNoticeSpot({ footPx: bodyPx && headerPx + bodyPx - bottom, leftPx: 0, rightPx: 0 });
+  const measureBody = ({ nativeEvent }: LayoutChangeEvent) => setBodyPx(nativeEvent.layout.height);
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.page}>
-      <View style={[styles.header, { paddingTop: top }]}>
+      <View
+        style={[styles.header, { paddingTop: top }]}
+        onLayout={({ nativeEvent }) => setHeaderPx(nativeEvent.layout.height)}
+      >
         <View style={[styles.column, styles.headerRow, onBack && styles.headerWithBack]}>
           {onBack && <IconButton icon="arrow-back" label="Back" onPress={onBack} />}
           <Text role="heading" style={styles.title} numberOfLines={1}>
@@ -30,9 +45,15 @@ export function Page({ title, children, onBack, headerRight, hasOwnList }: PageP
         </View>
       </View>
       {hasOwnList ? (
-        <View style={[styles.column, styles.list, { paddingBottom: bottom }]}>{children}</View>
+        <View
+          style={[styles.column, styles.list, { paddingBottom: bottom }]}
+          onLayout={measureBody}
+        >
+          {children}
+        </View>
       ) : (
         <ScrollView
+          onLayout={measureBody}
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={[
             styles.column,

@@ -55,9 +55,11 @@ const styles = StyleSheet.create({
     backgroundColor: colors.fillStrong,
   },
   option: {
-    flex: 1,
+    // Sized from its word, so that large text finds room where a short word leaves some.
+    flexGrow: 1,
+    flexShrink: 1,
     minHeight: sizes.touch,
-    paddingVertical: space.xs,
+    padding: space.xs,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radius.card - 2,

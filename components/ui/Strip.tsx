@@ -1,4 +1,4 @@
-import { StyleSheet, Text, View } from 'react-native';
+import { StyleSheet, Text, useWindowDimensions, View } from 'react-native';
 import { colors, radius, shadow, sizes, space, text } from '@/style/theme';
 import { Button } from './Button';
 import { Icon, type IconName } from './Icon';
@@ -10,6 +10,9 @@ const TONES = {
   info: { fill: colors.blueTint, ink: colors.blueInk, icon: 'info-outline' },
   success: { fill: colors.greenTint, ink: colors.greenInk, icon: 'check-circle-outline' },
 } as const;
+
+/** With less room than this for the words, the action moves beneath them. */
+const MESSAGE_MIN_PX = 150;
 
 interface StripProps {
   tone: keyof typeof TONES;
@@ -24,17 +27,21 @@ interface StripProps {
 /** A tinted line of warning or status, with at most one thing to do about it. */
 export function Strip({ tone, message, icon, action, onDismiss, isFloating }: StripProps) {
   const { fill, ink, icon: toneIcon } = TONES[tone];
+  const { fontScale } = useWindowDimensions();
+  const minWidth = action ? MESSAGE_MIN_PX * Math.min(fontScale, 1.2) : 0;
   return (
     <View style={[styles.strip, { backgroundColor: fill }, isFloating && shadow]}>
       <Icon name={icon ?? toneIcon} size={20} color={ink} />
-      <Text
-        role={tone === 'danger' ? 'alert' : undefined}
-        aria-live={tone === 'danger' ? 'assertive' : 'polite'}
-        style={[styles.message, { color: ink }]}
-      >
-        {message}
-      </Text>
-      {action && <Button variant="plain" {...action} style={styles.action} />}
+      <View style={styles.words}>
+        <Text
+          role={tone === 'danger' ? 'alert' : undefined}
+          aria-live={tone === 'danger' ? 'assertive' : 'polite'}
+          style={[styles.message, { color: ink, minWidth }]}
+        >
+          {message}
+        </Text>
+        {action && <Button variant="plain" {...action} style={styles.action} />}
+      </View>
       {onDismiss && <IconButton icon="close" label="Dismiss" color={ink} onPress={onDismiss} />}
     </View>
   );
@@ -50,6 +57,13 @@ const styles = StyleSheet.create({
     paddingRight: space.xs,
     borderRadius: radius.input,
   },
+  words: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+  },
   message: { ...text.note, fontWeight: '600', flex: 1, paddingVertical: space.s },
-  action: { paddingHorizontal: space.s, maxWidth: '42%' },
+  action: { paddingHorizontal: space.s, minHeight: sizes.touch, maxWidth: '100%' },
 });

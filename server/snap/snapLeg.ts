@@ -31,11 +31,7 @@ const notConnected = ({ activity }: SnapRequest) =>
 function offTrail({ activity }: SnapRequest, isStartOff: boolean, isEndOff: boolean): HttpError {
   const subject = isStartOff ? (isEndOff ? 'Both ends are' : 'The start is') : 'The end is';
   const trail = activity === 'bike' ? 'trail open to bikes' : 'trail';
-  return new HttpError(
-    422,
-    'off_trail',
-    `${subject} more than ${SNAP_MAX_OFFSET_M} m from any ${trail}.`,
-  );
+  return new HttpError(422, 'off_trail', `${subject} too far from any ${trail}.`);
 }
 
 const isTooFar = (asked: LatLon, found: LatLon) => haversineM(asked, found) > SNAP_MAX_OFFSET_M;

@@ -7,6 +7,12 @@ import type { Camera } from '@/types/geo';
 const OVERVIEW: Camera = { center: { lat: 45, lon: 3 }, zoom: 4, headingDeg: 0 };
 const NEIGHBOURHOOD_ZOOM = 14;
 
+/** The overview that a first launch waits on is not the user's choice, so it is not kept. */
+export function keepCamera({ center, zoom, headingDeg }: Camera): void {
+  const isWaiting = useCameraStore.getState().lastCamera === null && zoom < OVERVIEW.zoom + 0.5;
+  if (!isWaiting) useCameraStore.setState({ lastCamera: { center, zoom, headingDeg } });
+}
+
 /** The last view, else the user's surroundings, else the sample island or an overview. */
 export function startingCamera(): Camera {
   const { lastCamera } = useCameraStore.getState();

@@ -1,4 +1,4 @@
-import { StyleSheet, Text, View } from 'react-native';
+import { Platform, StyleSheet, Text, View } from 'react-native';
 import { colors, space, text } from '@/style/theme';
 
 export interface Figure {
@@ -47,7 +47,13 @@ export function FigureRow({ figures, size = 'figure' }: FigureRowProps) {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'flex-start' },
-  figure: { flex: 1, alignItems: 'center', paddingHorizontal: space.xs / 2 },
+  figure: {
+    flex: 1,
+    alignItems: 'center',
+    paddingHorizontal: space.xs / 2,
+    // Browsers cannot shrink text to fit, so there a long figure takes room from the others.
+    minWidth: Platform.select({ web: 'auto' as const }),
+  },
   divided: { borderLeftWidth: 1, borderLeftColor: colors.line },
   unit: { fontSize: text.note.fontSize, fontWeight: '600' },
   label: { ...text.caption, textAlign: 'center' },

@@ -22,6 +22,8 @@ import { writeSymbolFiles } from './symbolFiles';
 // JPEG takes a seventh of the time of WebP's fastest method, for the same size and look.
 const OPAQUE_FORMAT = 'jpeg60';
 const EDGE_FORMAT = 'webp:quality=65:method=0';
+/** Any four bytes of opaque pixels hold an alpha, so a search by bytes cannot be misled. */
+const CLEAR_PIXEL = Buffer.alloc(4);
 /** Mapnik truncates a pattern's origin, which exactly on a pixel's edge can fall either way. */
 const NUDGE_TILES = 1e-6;
 
@@ -78,7 +80,6 @@ export class BlockPainter {
   async paintTiles(block: Block): Promise<Buffer[]> {
     const pixels = await this.paint(block);
     const tilePixels = this.tile.buffer();
-    const tileWords = new Uint32Array(tilePixels.buffer, tilePixels.byteOffset, TILE_IMAGE_PX ** 2);
     const rowBytes = TILE_IMAGE_PX * 4;
     return Array.from({ length: BLOCK_TILES ** 2 }, (_, index) => {
       const top = Math.floor(index / BLOCK_TILES) * TILE_IMAGE_PX;
@@ -86,7 +87,7 @@ export class BlockPainter {
         const start = ((top + row) * BLOCK_TILES + (index % BLOCK_TILES)) * rowBytes;
         pixels.copy(tilePixels, row * rowBytes, start, start + rowBytes);
       }
-      return this.tile.encodeSync(tileWords.includes(0) ? EDGE_FORMAT : OPAQUE_FORMAT);
+      return this.tile.encodeSync(tilePixels.includes(CLEAR_PIXEL) ? EDGE_FORMAT : OPAQUE_FORMAT);
     });
   }
 

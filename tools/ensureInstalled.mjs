@@ -27,7 +27,8 @@ if (
   // With Node's own headers at hand, compiling needs no download.
   const nodeFolder = path.join(process.execPath, '../..');
   const hasHeaders = existsSync(path.join(nodeFolder, 'include/node/node.h'));
-  run('npm rebuild better-sqlite3', {
+  // package.json denies this script at install, so that only the tests wait for it.
+  run('npm run install --prefix node_modules/better-sqlite3', {
     JOBS: 'max',
     ...(hasHeaders && { npm_config_nodedir: nodeFolder }),
   });

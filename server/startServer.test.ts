@@ -1,6 +1,6 @@
 import { once } from 'node:events';
 import { mkdirSync, mkdtempSync, rmSync, writeFileSync } from 'node:fs';
-import { createServer, type AddressInfo } from 'node:net';
+import { connect, createServer, type AddressInfo } from 'node:net';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { createInterface } from 'node:readline';
@@ -100,6 +100,17 @@ describe('a running server', () => {
     const headers = { 'content-type': 'application/json', authorization: `Bearer ${token}` };
     expect((await fetch(server.url + route, { method, headers })).status).toBe(204);
     expect((await server.call('GET', '/me', { token })).status).toBe(401);
+  });
+
+  test('a client that hangs up at once is no server error', async () => {
+    for (let round = 0; round < 50; round++) {
+      const socket = connect(Number(new URL(server.url).port), '127.0.0.1');
+      await once(socket, 'connect');
+      socket.write('GET /health HTTP/1.1\r\nHost: 127.0.0.1\r\n\r\n');
+      socket.resetAndDestroy();
+    }
+    expect((await fetch(`${server.url}/health`)).status).toBe(200);
+    expect(server.logs.filter((line) => line.includes('Request failed'))).toEqual([]);
   });
 
   test('logs routes, but no token, address or position', async () => {

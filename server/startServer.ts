@@ -118,6 +118,10 @@ async function addCommonBehaviour(app: Api, { settings, closing }: ServerContext
   app.setSerializerCompiler(serializerCompiler);
   app.setErrorHandler(replyWithError);
   allowEmptyJsonBodies(app);
+  app.addHook('onRequest', async (request, reply) => {
+    // A client that has hung up already has no address to limit, and nobody to answer.
+    if (!request.ip) reply.hijack().raw.destroy();
+  });
   app.addHook('onResponse', logReply);
   app.addHook('onSend', async (_request, reply) => {
     if (!reply.hasHeader('cache-control')) reply.header('cache-control', 'no-store');

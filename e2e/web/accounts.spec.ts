@@ -56,6 +56,7 @@ test('a guest stopped by the paywall signs up, upgrades and carries on, then buy
   await app.tap('Continue');
   await app.tap('Confirm purchase');
   await app.see('French maps add-on is active.');
+  await expect(page).toHaveURL(/\/account$/);
   await page.reload();
   await expect(page.getByText(/^Active until/)).toHaveCount(2);
   await inspect(app, 'duo');

@@ -83,6 +83,7 @@ test('Acceptance check 6: Premium user following a 5 km route, 2 km done → rem
   await app.tap('Back');
   await app.see('Following: 2.96 km left');
   await app.screenshot('follow-strip');
+  await expect(page).not.toHaveURL(/\/(follow|line)\//);
   await page.reload();
   await app.tap('Carry on');
   await app.see('Remaining: 2.96 km');

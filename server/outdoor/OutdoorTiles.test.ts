@@ -36,12 +36,12 @@ async function listRegion(revision, { bounds = BOUNDS, isReady = true } = {}) {
   await list.replace([entry]);
 }
 
-async function start(maxBytes = 1e6) {
+async function start(maxBytes = 1e6, isFree = () => false) {
   const render = vi.fn(async () => IMAGES);
   const onError = vi.fn();
   const cache = new TileCache(cacheFolder(), maxBytes, onError);
   await cache.open();
-  const tiles = new OutdoorTiles(new RegionList(dataDir), cache, render);
+  const tiles = new OutdoorTiles(new RegionList(dataDir), cache, { render, isFree });
   const get = async (tile) => {
     const image = await tiles.image(tiles.editionWith(tile), tile);
     await tiles.settled();
@@ -70,6 +70,26 @@ describe.skipIf(!hasMapnik())('outdoor tiles', () => {
     const second = await start();
     expect(await Promise.all(block.map(second.get))).toEqual(IMAGES);
     expect(second.render).not.toHaveBeenCalled();
+  });
+
+  it('draws ahead of a sweep while a renderer is free, but not past the region', async () => {
+    let isFree = true;
+    const { get, render } = await start(1e6, () => isFree);
+    const drawn = () =>
+      render.mock.calls.map(([{ block }]) => [block.x - TILE.x, block.y - TILE.y]);
+    await get(TILE);
+    expect(drawn()).toEqual([[0, 0]]);
+    await get({ ...TILE, y: TILE.y + 4 });
+    expect(drawn().slice(1).join(' ')).toBe('0,4 0,8 4,4');
+
+    isFree = false;
+    expect(await get({ ...TILE, y: TILE.y + 9 })).toEqual(IMAGES[4]);
+    expect(render).toHaveBeenCalledTimes(4);
+
+    isFree = true;
+    const lastX = 8280;
+    for (const x of [lastX - 4, lastX]) await get({ ...TILE, x });
+    expect(drawn().slice(4).join(' ')).toBe('16,0 20,0 20,4');
   });
 
   it('draws again after a re-import, and clears the old tiles away', async () => {

@@ -4,14 +4,20 @@ import { intersects } from '@/core/geo/bounds';
 import { tileBounds } from '@/core/tiles/grid';
 import type { Region, RegionList } from '@/server/regions/RegionList';
 import type { TileAddress } from '@/types/layers';
-import { BLOCK_TILES, type Block, type RenderJob } from './block';
+import { BLOCK_TILES, type Block } from './block';
 import { drawableRegions } from './coverage';
 import { MAX_ZOOM, MIN_ZOOM } from './mapFiles';
+import type { RenderPool } from './RenderPool';
 import type { TileCache } from './TileCache';
 import { unavailable } from './unavailable';
 
 /** Raise it with any change under render/ that alters the picture, to retire the cached tiles. */
-const DRAWING_REVISION = 1;
+const DRAWING_REVISION = 2;
+
+const SWEEPS = [
+  [0, BLOCK_TILES],
+  [BLOCK_TILES, 0],
+] as const;
 
 /** The map as it stands between two imports. */
 export interface Edition {
@@ -30,7 +36,7 @@ export class OutdoorTiles {
   constructor(
     regionList: RegionList,
     private readonly cache: TileCache,
-    private readonly render: (job: RenderJob) => Promise<Buffer[]>,
+    private readonly pool: Pick<RenderPool, 'render' | 'isFree'>,
   ) {
     this.currentEdition = regionList.derive((listed) => {
       const regions = drawableRegions(listed);
@@ -57,9 +63,13 @@ export class OutdoorTiles {
     const key = fileName(edition, block);
     const underWay = this.drawing.get(key);
     const cached = underWay ? null : await this.cache.read(fileName(edition, tile));
-    if (cached) return cached;
-    const images = await (underWay ?? this.drawing.get(key) ?? this.draw(key, edition, block));
-    return images[row * BLOCK_TILES + column]!;
+    const image =
+      cached ??
+      (underWay ?? this.drawing.get(key) ?? this.draw(edition, block)).then(
+        (images) => images[row * BLOCK_TILES + column]!,
+      );
+    this.drawAhead(edition, block);
+    return image;
   }
 
   /** Resolves once nothing more is being drawn or written. */
@@ -68,9 +78,25 @@ export class OutdoorTiles {
     await this.cache.settled();
   }
 
+  /**
+   * A download sweeps south and east with a few requests, which all wait for one block. So free
+   * renderers draw the next ones, once a sweep has come this way.
+   */
+  private drawAhead(edition: Edition, { z, x, y }: Block) {
+    const isBegun = (block: Block) =>
+      this.drawing.has(fileName(edition, block)) || this.cache.has(fileName(edition, block));
+    if (!SWEEPS.some(([east, south]) => isBegun({ z, x: x - east, y: y - south }))) return;
+    for (const [east, south] of SWEEPS) {
+      const ahead = { z, x: x + east, y: y + south };
+      if (this.pool.isFree() && !isBegun(ahead) && this.editionWith(ahead) === edition)
+        void this.draw(edition, ahead);
+    }
+  }
+
   /** Callers get the block as soon as it is drawn, and from memory until it is stored. */
-  private draw(key: string, edition: Edition, block: Block): Promise<Buffer[]> {
-    const drawn = this.render({ regions: edition.regions, block }).finally(() => {
+  private draw(edition: Edition, block: Block): Promise<Buffer[]> {
+    const key = fileName(edition, block);
+    const drawn = this.pool.render({ regions: edition.regions, block }).finally(() => {
       // An import deletes the old files, so a block drawn meanwhile may lack whole layers.
       if (edition !== this.currentEdition())
         throw unavailable('The map has just changed. Try again.');

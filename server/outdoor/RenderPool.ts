@@ -51,6 +51,10 @@ export class RenderPool {
 
   constructor(private readonly onError: (error: Error) => void) {}
 
+  isFree(): boolean {
+    return this.queue.pending < this.queue.concurrency;
+  }
+
   async render(job: RenderJob): Promise<Buffer[]> {
     if (this.queue.size >= MAX_WAITING_BLOCKS)
       throw unavailable('The map is busy. Try again shortly.');

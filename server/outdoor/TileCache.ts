@@ -40,6 +40,10 @@ export class TileCache {
     for (const { name, size } of found) this.files.set(name, true, { size });
   }
 
+  has(name: string): boolean {
+    return this.files.has(name);
+  }
+
   async read(name: string): Promise<Buffer | null> {
     if (!this.files.get(name)) return null;
     const image = await readFile(join(this.folder, name)).catch(this.onError);

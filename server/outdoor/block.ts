@@ -7,6 +7,8 @@ export const BLOCK_TILES = 4;
 export const PIXEL_RATIO = 2;
 export const TILE_IMAGE_PX = TILE_SIZE_PX * PIXEL_RATIO;
 export const BLOCK_IMAGE_PX = TILE_IMAGE_PX * BLOCK_TILES;
+/** Flat colours and shading have no fine detail, so they are worked out for a quarter of the pixels. */
+export const GROUND_IMAGE_PX = BLOCK_IMAGE_PX / 2;
 
 /** The zoom and numbers of its north-west tile. */
 export interface Block {

@@ -23,9 +23,7 @@ export async function outdoorRoutes(app: Api, { settings }: ServerContext): Prom
   const cache = new TileCache(join(settings.dataDir, 'outdoor-cache'), CACHE_BYTES, logFault);
   await cache.open();
   const pool = new RenderPool(logFault);
-  const tiles = new OutdoorTiles(new RegionList(settings.dataDir), cache, (job) =>
-    pool.render(job),
-  );
+  const tiles = new OutdoorTiles(new RegionList(settings.dataDir), cache, pool);
   app.addHook('onClose', async () => {
     pool.close();
     await tiles.settled();

@@ -43,7 +43,7 @@ async function regionOf(features, bounds = BOUNDS) {
 
 async function colorAt(painter, z, lon, lat) {
   const block = tileAt({ lat, lon }, z);
-  const pixels = await painter.paint(block);
+  const { pixels } = await painter.paint(block);
   const within = (unit, tile) => Math.floor((unit * 2 ** z - tile) * TILE_IMAGE_PX);
   const at = (within(mercatorY(lat), block.y) * SIDE + within(mercatorX(lon), block.x)) * 4;
   return [...pixels.subarray(at, at + 4)];
@@ -121,8 +121,8 @@ describe.skipIf(!hasMapnik())('a block', () => {
       ];
       const painter = new BlockPainter([await regionOf(features)], scratch);
       const tile = tileAt({ lat: 42.5, lon: 1.5 }, z);
-      const asFirst = Buffer.from(await painter.paint(tile));
-      const asLast = await painter.paint({ z, x: tile.x - 3, y: tile.y - 3 });
+      const asFirst = Buffer.from((await painter.paint(tile)).pixels);
+      const { pixels: asLast } = await painter.paint({ z, x: tile.x - 3, y: tile.y - 3 });
 
       let [inked, different] = [0, 0];
       for (let y = 0; y < TILE_IMAGE_PX; y++) {

@@ -1,14 +1,15 @@
 import { statSync } from 'node:fs';
 import { promisify } from 'node:util';
+import { TILE_SIZE_PX } from '@/core/geo/mercator';
 import {
   BLOCK_IMAGE_PX,
   BLOCK_TILES,
-  PIXEL_RATIO,
+  GROUND_IMAGE_PX,
   TILE_IMAGE_PX,
   type Block,
 } from '@/server/outdoor/block';
 import { PROJECTION, projectUnit } from '@/server/outdoor/mapFiles';
-import { loadMapnik, type MapnikMap } from '@/server/outdoor/mapnik';
+import { loadMapnik, type MapnikImage, type MapnikMap } from '@/server/outdoor/mapnik';
 import { regionPart, type Region } from '@/server/regions/RegionList';
 import { cellSize, listCells } from '@/server/regions/terrain/hgt';
 import { Terrain } from '@/server/regions/terrain/Terrain';
@@ -22,8 +23,6 @@ import { writeSymbolFiles } from './symbolFiles';
 // JPEG takes a seventh of the time of WebP's fastest method, for the same size and look.
 const OPAQUE_FORMAT = 'jpeg60';
 const EDGE_FORMAT = 'webp:quality=65:method=0';
-/** Any four bytes of opaque pixels hold an alpha, so a search by bytes cannot be misled. */
-const CLEAR_PIXEL = Buffer.alloc(4);
 /** Mapnik truncates a pattern's origin, which exactly on a pixel's edge can fall either way. */
 const NUDGE_TILES = 1e-6;
 
@@ -37,8 +36,27 @@ function heightSourceOf(regions: Region[]): HeightSource {
   };
 }
 
-function mapFrom(stylesheet: string): MapnikMap {
-  const map = new (loadMapnik().Map)(BLOCK_IMAGE_PX, BLOCK_IMAGE_PX);
+interface Canvas {
+  image: MapnikImage;
+  pixels: Buffer;
+  sidePx: number;
+}
+
+/** Made once and reused: each new view of Mapnik's memory brings a full garbage collection nearer. */
+function createCanvas(sidePx: number): Canvas {
+  const image = new (loadMapnik().Image)(sidePx, sidePx);
+  return { image, pixels: image.buffer(), sidePx };
+}
+
+function draw(map: MapnikMap, { image, sidePx }: Canvas, { z, x, y }: Block): Promise<void> {
+  const corner = (right: number, down: number) =>
+    projectUnit((x + right + NUDGE_TILES) / 2 ** z, (y + down + NUDGE_TILES) / 2 ** z);
+  map.extent = [...corner(0, BLOCK_TILES), ...corner(BLOCK_TILES, 0)];
+  return promisify(map.render.bind(map))(image, { scale: sidePx / BLOCK_TILES / TILE_SIZE_PX });
+}
+
+function mapFrom(stylesheet: string, { sidePx }: Canvas): MapnikMap {
+  const map = new (loadMapnik().Map)(sidePx, sidePx);
   map.fromStringSync(stylesheet, { strict: true });
   return map;
 }
@@ -47,9 +65,9 @@ function mapFrom(stylesheet: string): MapnikMap {
 export class BlockPainter {
   private readonly heightSource: HeightSource;
   private readonly maps = new Map<number, { ground: MapnikMap; features: MapnikMap }>();
-  // Reused, because the garbage collector does not feel the weight of Mapnik's images.
-  private readonly image = new (loadMapnik().Image)(BLOCK_IMAGE_PX, BLOCK_IMAGE_PX);
-  private readonly tile = new (loadMapnik().Image)(TILE_IMAGE_PX, TILE_IMAGE_PX);
+  private readonly ground = createCanvas(GROUND_IMAGE_PX);
+  private readonly block = createCanvas(BLOCK_IMAGE_PX);
+  private readonly tile = createCanvas(TILE_IMAGE_PX);
 
   constructor(
     private readonly regions: Region[],
@@ -60,34 +78,29 @@ export class BlockPainter {
     writeSymbolFiles(symbolFolder);
   }
 
-  /** The block's RGBA pixels, valid until the next call. */
-  async paint(block: Block): Promise<Buffer> {
+  /** The block's RGBA pixels, valid until the next call, and which of its tiles are not opaque. */
+  async paint(block: Block): Promise<{ pixels: Buffer; clearedTiles: Set<number> }> {
     const { ground, features } = this.mapsAt(block.z);
-    const pixels = this.image.buffer();
+    const { pixels } = this.block;
     const grid = sampleHeights(this.heightSource, block);
-    await this.draw(ground, block);
-    paintRelief(pixels, grid, block.z);
+    await draw(ground, this.ground, block);
+    paintRelief(pixels, this.ground.pixels, grid, block.z);
     await this.drawWithContourLabels(features, block, grid);
-    clearOutside(
-      pixels,
-      block,
-      this.regions.map(({ bounds }) => bounds),
-    );
-    return pixels;
+    const bounds = this.regions.map((region) => region.bounds);
+    return { pixels, clearedTiles: clearOutside(pixels, block, bounds) };
   }
 
   /** The block's tiles row by row: JPEG, or WebP where a region's edge leaves part transparent. */
   async paintTiles(block: Block): Promise<Buffer[]> {
-    const pixels = await this.paint(block);
-    const tilePixels = this.tile.buffer();
+    const { pixels, clearedTiles } = await this.paint(block);
     const rowBytes = TILE_IMAGE_PX * 4;
     return Array.from({ length: BLOCK_TILES ** 2 }, (_, index) => {
       const top = Math.floor(index / BLOCK_TILES) * TILE_IMAGE_PX;
       for (let row = 0; row < TILE_IMAGE_PX; row++) {
         const start = ((top + row) * BLOCK_TILES + (index % BLOCK_TILES)) * rowBytes;
-        pixels.copy(tilePixels, row * rowBytes, start, start + rowBytes);
+        pixels.copy(this.tile.pixels, row * rowBytes, start, start + rowBytes);
       }
-      return this.tile.encodeSync(tilePixels.includes(CLEAR_PIXEL) ? EDGE_FORMAT : OPAQUE_FORMAT);
+      return this.tile.image.encodeSync(clearedTiles.has(index) ? EDGE_FORMAT : OPAQUE_FORMAT);
     });
   }
 
@@ -95,28 +108,21 @@ export class BlockPainter {
     const mapFolders = this.regions.map((region) => regionPart(region, 'map'));
     const sources = { zoom, mapFolders, symbolFolder: this.symbolFolder };
     const maps = this.maps.get(zoom) ?? {
-      ground: mapFrom(groundStylesheet(sources)),
-      features: mapFrom(featureStylesheet(sources)),
+      ground: mapFrom(groundStylesheet(sources), this.ground),
+      features: mapFrom(featureStylesheet(sources), this.block),
     };
     this.maps.set(zoom, maps);
     return maps;
   }
 
-  private draw(map: MapnikMap, { z, x, y }: Block): Promise<void> {
-    const corner = (right: number, down: number) =>
-      projectUnit((x + right + NUDGE_TILES) / 2 ** z, (y + down + NUDGE_TILES) / 2 ** z);
-    map.extent = [...corner(0, BLOCK_TILES), ...corner(BLOCK_TILES, 0)];
-    return promisify(map.render.bind(map))(this.image, { scale: PIXEL_RATIO });
-  }
-
   private async drawWithContourLabels(map: MapnikMap, block: Block, grid: HeightGrid) {
     const features = indexLines(grid, block);
-    if (features.length === 0) return this.draw(map, block);
+    if (features.length === 0) return draw(map, this.block, block);
     const layer = new (loadMapnik().Layer)(CONTOUR_LABEL_STYLE, PROJECTION);
     const inline = JSON.stringify({ type: 'FeatureCollection', features });
     layer.datasource = new (loadMapnik().Datasource)({ type: 'geojson', inline });
     layer.styles = [CONTOUR_LABEL_STYLE];
     map.add_layer(layer);
-    await this.draw(map, block).finally(() => map.remove_layer(map.layers().length - 1));
+    await draw(map, this.block, block).finally(() => map.remove_layer(map.layers().length - 1));
   }
 }

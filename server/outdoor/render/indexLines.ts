@@ -2,8 +2,8 @@ import type { Feature, LineString } from 'geojson';
 import { TILE_SIZE_PX } from '@/core/geo/mercator';
 import type { Block } from '@/server/outdoor/block';
 import { projectUnit } from '@/server/outdoor/mapFiles';
+import { CONTOUR_LIFT_M, contourIntervalM, INDEX_EVERY } from './contours';
 import { MARGIN_NODES, type HeightGrid } from './heights';
-import { CONTOUR_LIFT_M, contourIntervalM, INDEX_EVERY } from './relief';
 
 const LABELS_FROM_ZOOM = 12;
 /** The search for a contour to write on starts from points this far apart. */

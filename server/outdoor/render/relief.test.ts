@@ -1,7 +1,7 @@
 import { describe, expect, it } from 'vitest';
 import { latAtMercatorY, lonAtMercatorX } from '@/core/geo/mercator';
 import { tileAt } from '@/core/tiles/grid';
-import { BLOCK_IMAGE_PX as SIDE, TILE_IMAGE_PX } from '@/server/outdoor/block';
+import { BLOCK_IMAGE_PX as SIDE, GROUND_IMAGE_PX, TILE_IMAGE_PX } from '@/server/outdoor/block';
 import { WORLD_M } from '@/server/outdoor/mapFiles';
 import { sampleHeights } from './heights';
 import { indexLines } from './indexLines';
@@ -12,8 +12,9 @@ const terrainOf = (heightAt) => ({ heightAt, samplesPerDegree: 1200 });
 const hills = terrainOf((lat, lon) => 1500 + 400 * Math.sin(lat * 190) * Math.cos(lon * 150));
 
 function painted(terrain, block) {
-  const pixels = Buffer.alloc(SIDE * SIDE * 4, 255);
-  paintRelief(pixels, sampleHeights(terrain, block), block.z);
+  const pixels = Buffer.alloc(SIDE * SIDE * 4);
+  const ground = Buffer.alloc(GROUND_IMAGE_PX ** 2 * 4, 255);
+  paintRelief(pixels, ground, sampleHeights(terrain, block), block.z);
   return (x, y) => pixels[(y * SIDE + x) * 4 + 2];
 }
 

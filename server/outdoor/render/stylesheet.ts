@@ -60,8 +60,8 @@ function tag(name: string, attributes: Attributes, content = ''): string {
   return `<${name}${written.join('')}>${content}</${name}>`;
 }
 
-const rule = (kind: string, symbolizers: string) =>
-  `<Rule><Filter>[kind] = '${kind}'</Filter>${symbolizers}</Rule>`;
+const rule = (kind: string, symbolizers: string, condition = '') =>
+  `<Rule><Filter>[kind] = '${kind}'${condition}</Filter>${symbolizers}</Rule>`;
 
 const shownAt = <Style extends { fromZoom: number }>(styles: Record<string, Style>, zoom: number) =>
   Object.entries(styles).filter(([, { fromZoom }]) => fromZoom <= zoom);
@@ -90,6 +90,7 @@ function nameAlongLine(attributes: Attributes): string {
   return text('[name]', {
     placement: 'line',
     'avoid-edges': true,
+    clip: true,
     'max-char-angle-delta': 18,
     'face-name': FONTS.italic,
     size: 9.5,
@@ -97,15 +98,25 @@ function nameAlongLine(attributes: Attributes): string {
   });
 }
 
-function areaStyles(styles: Record<string, AreaStyle>, { zoom, symbolFolder }: Sources): string[] {
-  return shownAt(styles, zoom).map(([kind, { color, outline, pattern }]) => {
-    const fill = tag('PolygonSymbolizer', { fill: color, gamma: 0.7, clip: true });
-    const texture =
-      pattern && zoom >= PATTERNS_FROM_ZOOM
-        ? tag('PolygonPatternSymbolizer', { file: symbolFile(symbolFolder, pattern), clip: true })
-        : '';
-    const edge = outline ? line({ color: outline, width: 0.8 }, zoom) : '';
-    return rule(kind, fill + texture + edge);
+const areaFill = ({ color }: AreaStyle) =>
+  tag('PolygonSymbolizer', { fill: color, gamma: 0.7, clip: true });
+
+function areaDetail({ outline, pattern }: AreaStyle, { zoom, symbolFolder }: Sources): string {
+  const texture =
+    pattern && zoom >= PATTERNS_FROM_ZOOM
+      ? tag('PolygonPatternSymbolizer', { file: symbolFile(symbolFolder, pattern), clip: true })
+      : '';
+  return texture + (outline ? line({ color: outline, width: 0.8 }, zoom) : '');
+}
+
+function areaStyles(
+  styles: Record<string, AreaStyle>,
+  sources: Sources,
+  symbolizersOf = (style: AreaStyle) => areaFill(style) + areaDetail(style, sources),
+): string[] {
+  return shownAt(styles, sources.zoom).flatMap(([kind, style]) => {
+    const symbolizers = symbolizersOf(style);
+    return symbolizers ? rule(kind, symbolizers) : [];
   });
 }
 
@@ -136,7 +147,8 @@ function lineNameStyles(styles: Record<string, LineStyle>, zoom: number): string
       'repeat-distance': 260,
       margin: 3,
     };
-    return rule(kind, nameAlongLine({ fill: name.color, ...beside }));
+    // Mapnik lays out a line even when there is nothing to write on it.
+    return rule(kind, nameAlongLine({ fill: name.color, ...beside }), " and [name] != ''");
   });
   return rules.length > 0 ? [rules.join('')] : [];
 }
@@ -197,11 +209,11 @@ function stylesheet(
   return tag('Map', { srs: PROJECTION, 'buffer-size': 16, ...attributes }, extra + parts.join(''));
 }
 
-/** What lies beneath the relief. */
+/** The flat colours beneath the relief. */
 export function groundStylesheet(sources: Sources): string {
   const ground = {
     file: themeFile('ground', sources.zoom),
-    styles: areaStyles(GROUND_STYLES, sources),
+    styles: areaStyles(GROUND_STYLES, sources, areaFill),
   };
   return stylesheet([ground], sources, { 'background-color': OUTDOOR_COLORS.paper });
 }
@@ -222,6 +234,10 @@ export function featureStylesheet(sources: Sources): string {
   });
   return stylesheet(
     [
+      {
+        file: themeFile('ground', zoom),
+        styles: areaStyles(GROUND_STYLES, sources, (style) => areaDetail(style, sources)),
+      },
       { file: themeFile('waterways', zoom), styles: lineStyles(WATERWAY_STYLES, zoom) },
       {
         file: themeFile('sea', zoom),

@@ -8,7 +8,7 @@ import { Button } from '@/components/ui/Button';
 import { Skeleton } from '@/components/ui/StateView';
 import { Strip } from '@/components/ui/Strip';
 import { useRegionOutlines } from '@/hooks/useRegionOutlines';
-import { requireFeature } from '@/services/account/GateService';
+import { openPaidScreen } from '@/services/account/GateService';
 import { closeScreen, openScreen } from '@/services/navigation';
 import { loadRegions } from '@/services/regions/RegionService';
 import { layerOf } from '@/services/tiles/CatalogueService';
@@ -44,7 +44,7 @@ export function OfflineRegionsScreen() {
           <Button
             label="New region"
             icon="add"
-            onPress={() => requireFeature('offline') && openScreen('RegionEditor')}
+            onPress={() => openPaidScreen('offline', () => openScreen('RegionEditor'))}
           />
         }
       >

@@ -1,4 +1,5 @@
 import { useRoute, type RouteProp } from '@react-navigation/native';
+import { useEffect } from 'react';
 import { PlanComparison } from '@/components/account/PlanComparison';
 import { ProductPicker } from '@/components/account/ProductPicker';
 import { RestoreButton } from '@/components/account/RestoreButton';
@@ -7,11 +8,13 @@ import { Skeleton } from '@/components/ui/StateView';
 import { Strip } from '@/components/ui/Strip';
 import { useShop } from '@/hooks/useShop';
 import { closeScreen } from '@/services/navigation';
+import { usePaywallStore } from '@/stores/paywallStore';
 import type { StackParams } from '@/types/navigation';
 
 export function UpgradeScreen() {
   const { params } = useRoute<RouteProp<StackParams, 'Upgrade'>>();
   const { shop, reload } = useShop();
+  useEffect(() => () => usePaywallStore.setState({ upgradingFor: null }), []);
   return (
     <Page title="Upgrade" onBack={closeScreen}>
       {shop.status === 'loading' && <Skeleton />}

@@ -9,7 +9,7 @@ import { useAccount } from '@/hooks/useAccount';
 import { refreshAccount } from '@/services/account/ProfileService';
 import { openScreen } from '@/services/navigation';
 import { notify } from '@/stores/feedbackStore';
-import { hidePaywall, type Lock } from '@/stores/paywallStore';
+import { hidePaywall, usePaywallStore, type Lock } from '@/stores/paywallStore';
 import { colors, space, text } from '@/style/theme';
 import { FRENCH_MAPS, planText } from './planText';
 
@@ -33,7 +33,8 @@ interface PaywallDrawerProps {
 }
 
 /** The paywall, and the add-on prompt for a layer that needs more than a plan. */
-export function PaywallDrawer({ lock: { title, requires } }: PaywallDrawerProps) {
+export function PaywallDrawer({ lock }: PaywallDrawerProps) {
+  const { title, requires, proceed } = lock;
   const { user, nowMs } = useAccount();
   const wantsAddon = requires === 'frenchAddon' && !hasActiveAddon(user, nowMs);
   const hasLapsed = user !== null && user.plan !== 'free' && !hasActivePlan(user, nowMs);
@@ -46,10 +47,11 @@ export function PaywallDrawer({ lock: { title, requires } }: PaywallDrawerProps)
     if (!isAllowed || wasAllowed) return;
     hidePaywall();
     notify(`${title} is now unlocked.`);
-  }, [isAllowed, wasAllowed, title]);
+    proceed?.();
+  }, [isAllowed, wasAllowed, title, proceed]);
 
   function upgrade() {
-    hidePaywall();
+    usePaywallStore.setState({ lock: null, upgradingFor: lock });
     openScreen('Upgrade', requires === 'frenchAddon' ? { product: 'frenchAddon' } : undefined);
   }
 

@@ -11,6 +11,7 @@ import { closeScreen, openScreen } from '@/services/navigation';
 import { useSessionStore } from '@/stores/accountStore';
 import { notify } from '@/stores/feedbackStore';
 import { useCatalogueStore } from '@/stores/layerStore';
+import { usePaywallStore } from '@/stores/paywallStore';
 import { space, text } from '@/style/theme';
 import type { ProductId } from '@/types/account';
 import { CheckoutDialog } from './CheckoutDialog';
@@ -62,7 +63,10 @@ export function ProductPicker({ shop: { products, terms }, wantsAddon }: Product
     );
     setOrder(null);
     setTappedId(null);
-    if (!(wantsAddon && isOnSale('frenchAddon'))) closeScreen();
+    if (wantsAddon && isOnSale('frenchAddon')) return;
+    const { upgradingFor } = usePaywallStore.getState();
+    closeScreen();
+    upgradingFor?.proceed?.();
   });
   useEffect(() => {
     // eslint-disable-next-line react-hooks/set-state-in-effect

@@ -8,7 +8,7 @@ import { OUTDOOR_LAYER_ID } from '@/config/layers';
 import { groupByRegion, isInRegions, reaches } from '@/core/tiles/layerChoice';
 import { useIsShort } from '@/hooks/useIsShort';
 import { useIsLocked, useMapLayers } from '@/hooks/useMapLayers';
-import { requireFeature } from '@/services/account/GateService';
+import { openPaidScreen } from '@/services/account/GateService';
 import { openScreen } from '@/services/navigation';
 import { chooseLayer } from '@/services/tiles/LayerService';
 import { useConnectionStore } from '@/stores/connectionStore';
@@ -66,9 +66,10 @@ export function LayerDrawer({ viewport, onClose }: LayerDrawerProps) {
   }
 
   function downloadView() {
-    if (!requireFeature('offline')) return;
-    onClose();
-    openScreen('RegionEditor', viewport.bounds);
+    openPaidScreen('offline', () => {
+      onClose();
+      openScreen('RegionEditor', viewport.bounds);
+    });
   }
 
   return (

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button, ButtonRow, grow } from '@/components/ui/Button';
-import { requireFeature } from '@/services/account/GateService';
+import { openPaidScreen } from '@/services/account/GateService';
 import { deliverGpx, type Delivery } from '@/services/gpx/GpxExportService';
 import { deleteWithUndo } from '@/services/library/DeletionService';
 import { closeScreen, openScreen } from '@/services/navigation';
@@ -61,13 +61,13 @@ export function LineActions({ kind, record }: LineActionsProps) {
           variant="secondary"
           icon="download-for-offline"
           style={grow}
-          onPress={() => requireFeature('offline') && openScreen('RegionEditor', { kind, id })}
+          onPress={() => openPaidScreen('offline', () => openScreen('RegionEditor', { kind, id }))}
         />
         <Button
           label="Follow"
           icon="navigation"
           style={grow}
-          onPress={() => requireFeature('follow') && openScreen('Follow', { kind, id })}
+          onPress={() => openPaidScreen('follow', () => openScreen('Follow', { kind, id }))}
         />
       </ButtonRow>
       {isRenaming && (

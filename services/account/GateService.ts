@@ -4,10 +4,15 @@ import { useAccountStore } from '@/stores/accountStore';
 import { showPaywall } from '@/stores/paywallStore';
 
 /** True if the user may go ahead. If not, the paywall opens and names the feature. */
-export function requireFeature(feature: Feature): boolean {
+export function requireFeature(feature: Feature, proceed?: () => void): boolean {
   if (canUse(useAccountStore.getState().user, feature, Date.now())) return true;
-  showPaywall({ title: FEATURE_TITLES[feature], requires: 'paid' });
+  showPaywall({ title: FEATURE_TITLES[feature], requires: 'paid', proceed });
   return false;
+}
+
+/** Opens a paid feature's screen: at once, or when the user has upgraded from the paywall. */
+export function openPaidScreen(feature: Feature, open: () => void): void {
+  if (requireFeature(feature, open)) open();
 }
 
 /** True if the user may see the layer. If not, the paywall or the add-on prompt opens. */

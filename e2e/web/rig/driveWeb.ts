@@ -1,11 +1,14 @@
 import AxeBuilder from '@axe-core/playwright';
-import { expect, type Locator, type Page } from '@playwright/test';
+import { expect as plainExpect, type Locator, type Page } from '@playwright/test';
 import { mercatorX, mercatorY, TILE_SIZE_PX } from '@/core/geo/mercator';
 import { savedSession } from '@/e2e/support/savedSession';
 import type { TestAccount } from '@/e2e/support/standInTypes';
 import type { LatLon } from '@/types/geo';
 
 type Match = string | RegExp;
+
+// Benchmarks drive the app outside the test runner, whose settings then do not apply.
+const expect = plainExpect.configure({ timeout: 30_000 });
 
 /** What a user can do and see; the same words as the phone rig's. The topmost match is taken. */
 export function driveWeb(page: Page, serverUrl: string) {

@@ -10,6 +10,7 @@ import { corridorColumns, stepsAlong } from './corridor';
 import {
   countColumns,
   countRectangle,
+  inDownloadOrder,
   rectangleColumns,
   tileAt,
   tileBounds,
@@ -39,6 +40,11 @@ describe('rectangles', () => {
     expect(rectangleColumns(box, { minZoom: 14, maxZoom: 14 })).toEqual(
       [2807, 2808, 2809].map((x) => ({ z: 14, x, top: 6400, bottom: 6402 })),
     );
+  });
+
+  test('are downloaded with one tile of every four first', () => {
+    const rows = inDownloadOrder({ z: 9, x: 0, top: 3, bottom: 12 }).map(({ y }) => y);
+    expect(rows).toEqual([3, 7, 11, 4, 8, 12, 5, 9, 6, 10]);
   });
 
   test('count the whole world, poles included, without listing it', () => {

@@ -62,6 +62,14 @@ export function countColumns(columns: readonly TileColumn[]): number {
   return columns.reduce((count, { top, bottom }) => count + bottom - top + 1, 0);
 }
 
+/**
+ * Servers draw tiles in blocks, four or eight a side. Asking first for one tile of every four has
+ * them draw several blocks at once, where neighbours would all wait for the same one.
+ */
+export function inDownloadOrder(column: TileColumn): TileAddress[] {
+  return tilesOfColumn(column).sort((a, b) => ((a.y - column.top) % 4) - ((b.y - column.top) % 4));
+}
+
 export function tilesOfColumn({ z, x, top, bottom }: TileColumn): TileAddress[] {
   return Array.from({ length: bottom - top + 1 }, (_, row) => ({ z, x, y: top + row }));
 }

@@ -1,5 +1,5 @@
 import { RESERVED_BYTES } from '@/config/tiles';
-import { tilesOfColumn } from '@/core/tiles/grid';
+import { inDownloadOrder } from '@/core/tiles/grid';
 import type { QueuedDatabase } from '@/services/database/QueuedDatabase';
 import type { TileFailure } from '@/core/tiles/requestTile';
 import type { TileFetcher, TileOutcome } from '@/services/tiles/TileFetcher';
@@ -130,7 +130,7 @@ export class RegionDownload {
     const rows = new Map(
       (await selectColumnTiles(this.tools.database, column)).map((row) => [row.y, row]),
     );
-    return tilesOfColumn(column).flatMap((tile) => {
+    return inDownloadOrder(column).flatMap((tile) => {
       const row = rows.get(tile.y);
       const isKnown = row && (row.bytes > 0 || row.freshUntilMs > this.tools.now());
       return isKnown ? [] : { tile, isNew: !row };

@@ -1,4 +1,4 @@
-import { useCallback, useEffect, useMemo, useState } from 'react';
+import { startTransition, useCallback, useEffect, useMemo, useState } from 'react';
 import { listSummaries, recordLoader } from '@/services/library/LibraryService';
 import { useLibraryStore } from '@/stores/libraryStore';
 import type { SummaryOf } from '@/types/library';
@@ -24,9 +24,12 @@ function useLibraryQuery<Data>(
 
   useEffect(() => {
     let isCurrent = true;
+    // As a transition, so that React draws a long line or list in slices.
+    const show = (data: Data, error: string | null) =>
+      isCurrent && startTransition(() => setAnswer({ to: load, data, error }));
     load().then(
-      (data) => isCurrent && setAnswer({ to: load, data, error: null }),
-      (error) => isCurrent && setAnswer({ to: load, data: empty, error: messageOf(error) }),
+      (data) => show(data, null),
+      (error) => show(empty, messageOf(error)),
     );
     return () => {
       isCurrent = false;

@@ -1,5 +1,5 @@
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
-import { useDeferredValue, useMemo, useState } from 'react';
+import { useMemo, useState } from 'react';
 import { Drawer } from '@/components/drawers/Drawer';
 import { LineDrawer } from '@/components/library/LineDrawer';
 import { MapStage } from '@/components/map/MapStage';
@@ -33,9 +33,7 @@ function previewOf(line: Line, color: string) {
 }
 
 function LineDetail({ kind, id }: StackParams['LineDetail']) {
-  const { data, isLoading, error, reload } = useRecord<LineKind>(kind, id);
-  // Deferred, so that React draws a long line and its chart in slices.
-  const record = useDeferredValue(data);
+  const { data: record, isLoading, error, reload } = useRecord<LineKind>(kind, id);
   const [scrubbed, setScrubbed] = useState<LatLon | null>(null);
   const preview = useMemo(
     () => record && previewOf(lineOf(record), LINE_COLORS[kind]),
@@ -57,7 +55,7 @@ function LineDetail({ kind, id }: StackParams['LineDetail']) {
         <LineDrawer kind={kind} record={record} onScrub={setScrubbed} />
       ) : (
         <Drawer>
-          {isLoading || data ? (
+          {isLoading ? (
             <Skeleton rows={5} />
           ) : error ? (
             <StateView

@@ -1,5 +1,5 @@
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
-import { useEffect, useState } from 'react';
+import { startTransition, useEffect, useState } from 'react';
 import { RouteEditorView } from '@/components/planner/RouteEditorView';
 import { Page } from '@/components/ui/Page';
 import { Skeleton, StateView } from '@/components/ui/StateView';
@@ -26,7 +26,7 @@ export function RouteEditorScreen({
     if (!isLoading) return;
     let isCurrent = true;
     openRouteEditing(id).then(
-      (editing) => isCurrent && setOpened({ id, editing }),
+      (editing) => isCurrent && startTransition(() => setOpened({ id, editing })),
       (error) => isCurrent && setOpened({ id, error: messageOf(error) }),
     );
     return () => {

@@ -1,5 +1,6 @@
-import { useMemo, useState } from 'react';
-import { type GestureResponderEvent, StyleSheet, Text, View } from 'react-native';
+import { useDeferredValue, useMemo, useState } from 'react';
+import { type GestureResponderEvent, StyleSheet, View } from 'react-native';
+import { Text } from '@/components/ui/Text';
 import { measureLine } from '@/core/geo/line';
 import { profileOf } from '@/core/profile/profile';
 import { type Spot, spotAlong } from '@/core/profile/spotAlong';
@@ -28,7 +29,9 @@ export function ElevationProfile({
   onScrub,
   height = 120,
 }: ElevationProfileProps) {
-  const { points, segmentStarts } = line;
+  // Deferred, so that an edit of a long line shows on the map before its chart is worked out.
+  const points = useDeferredValue(line.points);
+  const segmentStarts = useDeferredValue(line.segmentStarts);
   const units = useUnits();
   const [width, setWidth] = useState(300);
   const [scrubbedM, setScrubbedM] = useState<number | null>(null);

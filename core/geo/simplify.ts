@@ -16,7 +16,8 @@ function runsOf<P>(points: readonly P[]): P[][] {
 
 const joinRuns = <P>(runs: P[][]) => runs.flatMap((run, index) => (index ? run.slice(1) : run));
 
-function simplifyRun<P extends LatLon>(run: P[], toleranceM: number): P[] {
+/** Unless exact, close neighbours are dropped first: several times faster, within twice the tolerance. */
+function simplifyRun<P extends LatLon>(run: P[], toleranceM: number, isExact = true): P[] {
   const origin = run[0]!;
   const lonScale = Math.cos(origin.lat * RADIANS_PER_DEGREE);
   const flat = run.map((point) => ({
@@ -24,7 +25,7 @@ function simplifyRun<P extends LatLon>(run: P[], toleranceM: number): P[] {
     y: point.lat,
     point,
   }));
-  const kept = douglasPeucker(flat, toleranceM / METRES_PER_DEGREE, true) as typeof flat;
+  const kept = douglasPeucker(flat, toleranceM / METRES_PER_DEGREE, isExact) as typeof flat;
   return kept.map(({ point }) => point);
 }
 
@@ -58,7 +59,7 @@ export class DrawableLine {
       run.kept =
         toleranceM === Infinity
           ? [run.points[0]!, run.points.at(-1)!]
-          : simplifyRun(run.points, toleranceM);
+          : simplifyRun(run.points, toleranceM, false);
       hasChanged = true;
     }
     if (hasChanged) this.drawn = joinRuns(this.runs.map((run) => run.kept));

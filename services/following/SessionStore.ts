@@ -3,7 +3,9 @@ import type { Following, FollowSession } from '@/core/follow/session';
 import type { QueuedDatabase } from '@/services/database/QueuedDatabase';
 import type { Line } from '@/types/geo';
 
-const LINE_FIELDS = ['points', 'segmentStarts', 'lat', 'lon', 'ele'];
+/** Without times and accuracies, which are half of a recorded track's size. */
+const lineJson = ({ points, segmentStarts }: Line) =>
+  JSON.stringify({ points: points.map(({ lat, lon, ele }) => ({ lat, lon, ele })), segmentStarts });
 
 /** Keeps the one Follow under way on disk. */
 export class SessionStore {
@@ -24,9 +26,7 @@ export class SessionStore {
   async save({ course, session }: Following): Promise<void> {
     await this.database.transaction(async (sql) => {
       if (course !== this.storedCourse) {
-        await sql.run('REPLACE INTO follow_line VALUES (1, ?)', [
-          JSON.stringify(course.line, LINE_FIELDS),
-        ]);
+        await sql.run('REPLACE INTO follow_line VALUES (1, ?)', [lineJson(course.line)]);
       }
       await sql.run('REPLACE INTO follow_session VALUES (1, ?)', [JSON.stringify(session)]);
     });

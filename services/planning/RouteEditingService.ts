@@ -7,6 +7,7 @@ import { newId } from '@/platform/ids';
 import { database } from '@/services/database/database';
 import { fetchElevations, fetchTrailLeg } from '@/services/geo/GeoService';
 import { loadRecord, saveRecords } from '@/services/library/LibraryService';
+import { letScreenDraw } from '@/services/pacing';
 import { notify, notifyFailure } from '@/stores/feedbackStore';
 import { useSettingsStore } from '@/stores/settingsStore';
 import type { Route } from '@/types/records';
@@ -105,6 +106,8 @@ export class RouteEditing {
     const basedOn = this.restored?.basedOn ?? this.original?.updatedAt;
     try {
       for (let written; !this.isClosed && written !== store.getState();) {
+        // A long route takes a while to encode, and the edit should show first.
+        await letScreenDraw();
         written = store.getState();
         const draft = this.hasChanges(written)
           ? { plan: settle(written.plan, written.layout), basedOn }

@@ -47,9 +47,12 @@ export class RoutePlanner {
 
   /** Asks the server what it needs to until `stop`. Call it again when the connection changes. */
   run(isOnline: boolean): void {
+    const { layout, canRetry } = this.store.getState();
+    const isLayoutStale = canRetry || isOnline !== this.isOnline;
     this.isOnline = isOnline;
     this.isRunning = true;
-    this.retry();
+    if (isLayoutStale) this.retry();
+    else this.askOnly(layout.questions);
   }
 
   stop(): void {

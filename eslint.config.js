@@ -26,6 +26,11 @@ const deviceApis = {
   regex: '^(expo-(?!status-bar)|@react-native-async-storage|@react-native-community/netinfo)',
   message: 'Only platform/ calls device APIs.',
 };
+const bareText = {
+  regex: '^react-native$',
+  importNames: ['Text'],
+  message: 'Use components/ui/Text, which keeps large text within bounds.',
+};
 const impure = { regex: '^(react|expo|node:|zustand)', message: 'No React, Expo or I/O here.' };
 
 const restrict = (folder, patterns) => ({
@@ -62,6 +67,7 @@ module.exports = defineConfig([
     tier.map((folder) =>
       restrict(folder, [
         folders([...TIERS.slice(0, index).flat(), ...OUTSIDE_THE_APP]),
+        ...(['screens', 'components'].includes(folder) ? [bareText] : []),
         ...(folder === 'platform' ? [] : [deviceApis]),
         ...(['core', 'types', 'config'].includes(folder) ? [impure] : []),
       ]),

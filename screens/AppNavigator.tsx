@@ -11,6 +11,7 @@ import { FollowingStrip } from '@/components/follow/FollowingStrip';
 import { RecordingStrip } from '@/components/record/RecordingStrip';
 import { ErrorBoundary } from '@/components/ui/ErrorBoundary';
 import { Icon, type IconName } from '@/components/ui/Icon';
+import { Pinned } from '@/components/ui/Text';
 import { navigationRef, onNavigationReady } from '@/services/navigation';
 import { navigationTheme } from '@/style/libraryThemes';
 import { colors, text } from '@/style/theme';
@@ -67,11 +68,11 @@ const guarded = ({ children }: { children: ReactElement }) => (
 );
 
 const tabBar = (props: BottomTabBarProps) => (
-  <>
+  <Pinned>
     {props.state.routes[props.state.index]?.name !== 'Record' && <RecordingStrip />}
     <FollowingStrip />
     <BottomTabBar {...props} />
-  </>
+  </Pinned>
 );
 
 function Tabs() {

@@ -5,6 +5,7 @@ import { SyncStatusRow } from '@/components/sync/SyncStatusRow';
 import { Button } from '@/components/ui/Button';
 import { Page } from '@/components/ui/Page';
 import { Segments } from '@/components/ui/Segments';
+import { Pinned } from '@/components/ui/Text';
 import { useIsKeyboardOpen } from '@/hooks/useIsKeyboardOpen';
 import { pickAndImport } from '@/services/gpx/GpxImportService';
 import { space } from '@/style/theme';
@@ -36,7 +37,11 @@ export function LibraryScreen({ route, navigation }: BottomTabScreenProps<TabPar
           value={kind}
           onChange={(next) => navigation.setParams({ kind: next })}
         />
-        {!isKeyboardOpen && <SyncStatusRow />}
+        {!isKeyboardOpen && (
+          <Pinned>
+            <SyncStatusRow />
+          </Pinned>
+        )}
       </View>
       <LibraryList key={kind} kind={kind} />
     </Page>

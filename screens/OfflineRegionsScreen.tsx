@@ -1,5 +1,4 @@
 import { useRef } from 'react';
-import { Text } from 'react-native';
 import { Drawer } from '@/components/drawers/Drawer';
 import { MapStage } from '@/components/map/MapStage';
 import { RegionCard } from '@/components/offline/RegionCard';
@@ -7,6 +6,7 @@ import { StorageSection } from '@/components/offline/StorageSection';
 import { Button } from '@/components/ui/Button';
 import { Skeleton } from '@/components/ui/StateView';
 import { Strip } from '@/components/ui/Strip';
+import { Text } from '@/components/ui/Text';
 import { useRegionOutlines } from '@/hooks/useRegionOutlines';
 import { openPaidScreen } from '@/services/account/GateService';
 import { closeScreen, openScreen } from '@/services/navigation';

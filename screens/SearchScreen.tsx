@@ -1,5 +1,5 @@
 import { useDeferredValue, useMemo, useState } from 'react';
-import { KeyboardAvoidingView, ScrollView, StyleSheet, Text, View } from 'react-native';
+import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { LibraryRow } from '@/components/library/LibraryRow';
 import { FoundPlaceRow, showFoundPlace } from '@/components/search/FoundPlaceRow';
@@ -8,6 +8,7 @@ import { SearchField } from '@/components/search/SearchField';
 import { ListRow } from '@/components/ui/ListRow';
 import { Skeleton, StateView } from '@/components/ui/StateView';
 import { Strip } from '@/components/ui/Strip';
+import { Text } from '@/components/ui/Text';
 import { decimalText } from '@/core/coordinates/positionText';
 import { readPosition } from '@/core/coordinates/readPosition';
 import { useLibraryMatches } from '@/hooks/useLibraryMatches';

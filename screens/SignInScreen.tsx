@@ -4,11 +4,12 @@ import {
   useNavigation,
 } from '@react-navigation/native';
 import { useEffect } from 'react';
-import { StyleSheet, Text, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { SignInForm } from '@/components/account/SignInForm';
 import { Button } from '@/components/ui/Button';
 import { Page } from '@/components/ui/Page';
 import { Strip } from '@/components/ui/Strip';
+import { Text } from '@/components/ui/Text';
 import { closeScreen, openScreen } from '@/services/navigation';
 import { useAccountStore, useSessionStore } from '@/stores/accountStore';
 import { useConnectionStore } from '@/stores/connectionStore';

@@ -52,8 +52,17 @@ export const text = {
   caption: { fontSize: 12, fontWeight: '500', color: colors.textMuted },
   figure: { ...tabular, fontSize: 20 },
   figureLarge: { ...tabular, fontSize: 28 },
-  figureHuge: { ...tabular, fontSize: 40 },
 } satisfies Record<string, TextStyle>;
+
+/** How many times larger the phone's text size may make text. */
+export const textGrowth = {
+  scrolling: 2,
+  pinned: 1.4,
+  /** Beyond this scale, layouts take more lines. */
+  largeFrom: 1.2,
+  /** Titles and figures stop at this size, as they do in the systems' own apps. */
+  largestPx: 34,
+} as const;
 
 export const shadow = { boxShadow: '0 2px 4px rgba(0, 0, 0, 0.25)' } satisfies ViewStyle;
 export const shadowAbove = { boxShadow: '0 -2px 6px rgba(0, 0, 0, 0.15)' } satisfies ViewStyle;

@@ -1,8 +1,8 @@
 import { useState } from 'react';
-import { Text } from 'react-native';
 import { Button, grow } from '@/components/ui/Button';
 import { DialogFrame } from '@/components/ui/DialogFrame';
 import { Strip } from '@/components/ui/Strip';
+import { Text } from '@/components/ui/Text';
 import { ownsProduct, PRODUCT_TITLES } from '@/core/plans/products';
 import { useAccount } from '@/hooks/useAccount';
 import { refreshAccount } from '@/services/account/ProfileService';

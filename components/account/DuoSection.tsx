@@ -1,8 +1,8 @@
-import { Text } from 'react-native';
 import { Button, ButtonRow, grow } from '@/components/ui/Button';
 import { ListRow } from '@/components/ui/ListRow';
 import { Section } from '@/components/ui/Page';
 import { Strip } from '@/components/ui/Strip';
+import { Text } from '@/components/ui/Text';
 import { useAccountForm } from '@/hooks/useAccountForm';
 import { invitePartner, removePartner } from '@/services/account/ProfileService';
 import { confirm, notify, notifyFailure } from '@/stores/feedbackStore';

@@ -1,10 +1,10 @@
 import { useState } from 'react';
-import { Text } from 'react-native';
 import { SyncStatusRow } from '@/components/sync/SyncStatusRow';
 import { Button } from '@/components/ui/Button';
 import { ListRow } from '@/components/ui/ListRow';
 import { Section } from '@/components/ui/Page';
 import { Strip } from '@/components/ui/Strip';
+import { Text } from '@/components/ui/Text';
 import { requestLink } from '@/services/account/SignInLinkService';
 import { openScreen } from '@/services/navigation';
 import { useAccountStore } from '@/stores/accountStore';

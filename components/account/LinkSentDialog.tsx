@@ -1,10 +1,10 @@
 import { useEffect, useEffectEvent } from 'react';
-import { Text } from 'react-native';
 import { z } from 'zod';
 import { Button, grow } from '@/components/ui/Button';
 import { DialogFrame } from '@/components/ui/DialogFrame';
 import { Field } from '@/components/ui/Field';
 import { Strip } from '@/components/ui/Strip';
+import { Text } from '@/components/ui/Text';
 import { useAccountForm } from '@/hooks/useAccountForm';
 import { codeInLink, redeemLink } from '@/services/account/SignInLinkService';
 import { useSessionStore } from '@/stores/accountStore';

@@ -1,9 +1,9 @@
 import { useState } from 'react';
-import { Text } from 'react-native';
 import { z } from 'zod';
 import { Button, grow } from '@/components/ui/Button';
 import { DialogFrame } from '@/components/ui/DialogFrame';
 import { Strip } from '@/components/ui/Strip';
+import { Text } from '@/components/ui/Text';
 import { useAccountForm } from '@/hooks/useAccountForm';
 import { setPassword } from '@/services/account/ProfileService';
 import { isFreshFromLink } from '@/services/account/SignInLinkService';

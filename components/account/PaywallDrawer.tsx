@@ -1,9 +1,10 @@
 import { useEffect, useState } from 'react';
-import { StyleSheet, Text, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Drawer } from '@/components/drawers/Drawer';
 import { Button } from '@/components/ui/Button';
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { Strip } from '@/components/ui/Strip';
+import { Text } from '@/components/ui/Text';
 import { canViewLayer, hasActiveAddon, hasActivePlan } from '@/core/plans/access';
 import { useAccount } from '@/hooks/useAccount';
 import { refreshAccount } from '@/services/account/ProfileService';

@@ -1,6 +1,7 @@
-import { StyleSheet, Text, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Icon } from '@/components/ui/Icon';
 import { Section } from '@/components/ui/Page';
+import { Pinned, Text } from '@/components/ui/Text';
 import { FEATURE_TITLES } from '@/core/plans/access';
 import { colors, space, text } from '@/style/theme';
 
@@ -19,34 +20,36 @@ export function PlanComparison() {
   return (
     <Section title="Compare plans">
       <View>
-        <View aria-hidden style={styles.row}>
-          <View style={styles.name} />
-          {PLANS.map((plan) => (
-            <Text key={plan} style={styles.heading} maxFontSizeMultiplier={1.1}>
-              {plan}
-            </Text>
-          ))}
-        </View>
-        {ROWS.map(({ title, fromPlan }) => (
-          <View
-            key={title}
-            accessible
-            role="img"
-            aria-label={`${title}, in ${PLANS.slice(fromPlan).join(', ')}`}
-            style={[styles.row, styles.ruled]}
-          >
-            <Text style={styles.name}>{title}</Text>
-            {PLANS.map((plan, index) => (
-              <View key={plan} style={styles.cell}>
-                {index >= fromPlan ? (
-                  <Icon name="check" size={20} color={colors.greenInk} />
-                ) : (
-                  <Icon name="remove" size={20} color={colors.grey} />
-                )}
-              </View>
+        <Pinned>
+          <View aria-hidden style={styles.row}>
+            <View style={styles.name} />
+            {PLANS.map((plan) => (
+              <Text key={plan} style={styles.heading} maxFontSizeMultiplier={1.1}>
+                {plan}
+              </Text>
             ))}
           </View>
-        ))}
+          {ROWS.map(({ title, fromPlan }) => (
+            <View
+              key={title}
+              accessible
+              role="img"
+              aria-label={`${title}, in ${PLANS.slice(fromPlan).join(', ')}`}
+              style={[styles.row, styles.ruled]}
+            >
+              <Text style={styles.name}>{title}</Text>
+              {PLANS.map((plan, index) => (
+                <View key={plan} style={styles.cell}>
+                  {index >= fromPlan ? (
+                    <Icon name="check" size={20} color={colors.greenInk} />
+                  ) : (
+                    <Icon name="remove" size={20} color={colors.grey} />
+                  )}
+                </View>
+              ))}
+            </View>
+          ))}
+        </Pinned>
       </View>
     </Section>
   );

@@ -1,5 +1,7 @@
-import { Pressable, StyleSheet, Text, View } from 'react-native';
+import { Pressable, StyleSheet, View } from 'react-native';
 import { Icon } from '@/components/ui/Icon';
+import { Text } from '@/components/ui/Text';
+import { useIsLargeText } from '@/hooks/useTextSize';
 import { colors, pressed, radius, space, text } from '@/style/theme';
 
 interface ProductOptionProps {
@@ -15,6 +17,15 @@ interface ProductOptionProps {
 export function ProductOption(props: ProductOptionProps) {
   const { title, detail, priceText, isChosen, isOwned, isDisabled, onChoose } = props;
   const mark = isChosen ? 'radio-button-checked' : 'radio-button-unchecked';
+  const isLargeText = useIsLargeText();
+  const price = isOwned ? (
+    <Text style={styles.active}>Active</Text>
+  ) : (
+    <View style={isLargeText ? styles.priceBeneath : styles.price}>
+      <Text style={text.label}>{priceText}</Text>
+      <Text style={text.caption}>a year</Text>
+    </View>
+  );
   return (
     <Pressable
       role="radio"
@@ -41,15 +52,9 @@ export function ProductOption(props: ProductOptionProps) {
       <View style={styles.words}>
         <Text style={text.label}>{title}</Text>
         <Text style={text.note}>{detail}</Text>
+        {isLargeText && price}
       </View>
-      {isOwned ? (
-        <Text style={styles.active}>Active</Text>
-      ) : (
-        <View style={styles.price}>
-          <Text style={text.label}>{priceText}</Text>
-          <Text style={text.caption}>a year</Text>
-        </View>
-      )}
+      {!isLargeText && price}
     </Pressable>
   );
 }
@@ -69,5 +74,6 @@ const styles = StyleSheet.create({
   inert: { backgroundColor: colors.fill },
   words: { flex: 1, gap: 2 },
   price: { alignItems: 'flex-end' },
+  priceBeneath: { flexDirection: 'row', alignItems: 'baseline', gap: space.s },
   active: { ...text.note, fontWeight: '700', color: colors.greenInk },
 });

@@ -1,8 +1,9 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useState } from 'react';
-import { StyleSheet, Text, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { Strip } from '@/components/ui/Strip';
+import { Text } from '@/components/ui/Text';
 import { hasActivePlan } from '@/core/plans/access';
 import { ownsProduct, PRODUCT_TITLES } from '@/core/plans/products';
 import { useAccount } from '@/hooks/useAccount';

@@ -1,9 +1,10 @@
 import { useState } from 'react';
-import { StyleSheet, Text } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { Section } from '@/components/ui/Page';
 import { Segments } from '@/components/ui/Segments';
 import { Strip } from '@/components/ui/Strip';
+import { Text } from '@/components/ui/Text';
 import { useAccountForm } from '@/hooks/useAccountForm';
 import { requestLink } from '@/services/account/SignInLinkService';
 import { signIn, signUp } from '@/services/account/SignInService';

@@ -5,8 +5,6 @@ import {
   Pressable,
   ScrollView,
   StyleSheet,
-  Text,
-  useWindowDimensions,
   View,
 } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
@@ -14,11 +12,13 @@ import { Portal } from 'react-native-paper';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from '@/components/ui/IconButton';
+import { Pinned, Text } from '@/components/ui/Text';
 import { useBackAction } from '@/hooks/useBackAction';
 import { useBottomInset } from '@/hooks/useBottomInset';
 import { useIsKeyboardOpen } from '@/hooks/useIsKeyboardOpen';
 import { useIsWide } from '@/hooks/useIsWide';
 import { useModalFocus } from '@/hooks/useModalFocus';
+import { useIsLargeText, usePinnedScale } from '@/hooks/useTextSize';
 import { card, colors, radius, shadow, shadowAbove, sizes, space, text } from '@/style/theme';
 import { DrawerSpace } from './DrawerSpace';
 
@@ -47,7 +47,8 @@ interface DrawerProps {
 export function Drawer(props: DrawerProps) {
   const { title, subtitle, children, more, footer, headerRight, onClose, isModal } = props;
   const isWide = useIsWide();
-  const { fontScale } = useWindowDimensions();
+  const pinnedScale = usePinnedScale();
+  const isLargeText = useIsLargeText();
   const isKeyboardOpen = useIsKeyboardOpen();
   const insets = useSafeAreaInsets();
   const screenBottomInset = useBottomInset();
@@ -83,7 +84,8 @@ export function Drawer(props: DrawerProps) {
   const overflows = roomPx > 0 && contentPx > roomPx + 1;
   const canExpand = !isWide && (Boolean(more) || (!isModal && (overflows || isExpanded)));
   const bottomInset = isKeyboardOpen ? 0 : isModal ? insets.bottom : screenBottomInset;
-  const peek = fontScale > 1.2 ? ('64%' as const) : ('56%' as const);
+  const titleLines = isWide || (isExpanded && !headerRight) ? 5 : 2;
+  const peek = isLargeText ? ('64%' as const) : ('56%' as const);
   const shape = isWide
     ? isModal
       ? styles.dialog
@@ -113,38 +115,35 @@ export function Drawer(props: DrawerProps) {
               )}
               {(title !== undefined || onClose || canExpand) && (
                 <View style={styles.header}>
-                  <View style={styles.heading}>
-                    <View style={[styles.titles, { minWidth: TITLE_MIN_PX * fontScale }]}>
-                      {title !== undefined && (
-                        <Text
-                          role="heading"
-                          style={text.title}
-                          numberOfLines={2}
-                          maxFontSizeMultiplier={1.3}
-                        >
-                          {title}
-                        </Text>
-                      )}
-                      {subtitle ? <Text style={text.note}>{subtitle}</Text> : null}
+                  <Pinned>
+                    <View style={styles.heading}>
+                      <View style={[styles.titles, { minWidth: TITLE_MIN_PX * pinnedScale }]}>
+                        {title !== undefined && (
+                          <Text role="heading" style={text.title} numberOfLines={titleLines}>
+                            {title}
+                          </Text>
+                        )}
+                        {subtitle ? <Text style={text.note}>{subtitle}</Text> : null}
+                      </View>
+                      {headerRight}
                     </View>
-                    {headerRight}
-                  </View>
-                  {canExpand ? (
-                    <IconButton
-                      icon={isExpanded ? 'expand-more' : 'expand-less'}
-                      label={isExpanded ? 'Show less' : 'Show more'}
-                      color={colors.textMuted}
-                      onPress={() => setIsExpanded(!isExpanded)}
-                    />
-                  ) : null}
-                  {onClose && (
-                    <IconButton
-                      icon="close"
-                      label="Close"
-                      color={colors.textMuted}
-                      onPress={onClose}
-                    />
-                  )}
+                    {canExpand ? (
+                      <IconButton
+                        icon={isExpanded ? 'expand-more' : 'expand-less'}
+                        label={isExpanded ? 'Show less' : 'Show more'}
+                        color={colors.textMuted}
+                        onPress={() => setIsExpanded(!isExpanded)}
+                      />
+                    ) : null}
+                    {onClose && (
+                      <IconButton
+                        icon="close"
+                        label="Close"
+                        color={colors.textMuted}
+                        onPress={onClose}
+                      />
+                    )}
+                  </Pinned>
                 </View>
               )}
             </View>
@@ -160,7 +159,11 @@ export function Drawer(props: DrawerProps) {
             {children}
             {(isExpanded || isWide) && more}
           </ScrollView>
-          {footer ? <View style={styles.footer}>{footer}</View> : null}
+          {footer ? (
+            <View style={styles.footer}>
+              <Pinned>{footer}</Pinned>
+            </View>
+          ) : null}
         </Animated.View>
       </View>
     </KeyboardAvoidingView>

@@ -6,7 +6,7 @@ import { showFollowing } from '@/services/following/FollowService';
 import { useFollowStore } from '@/stores/followStore';
 import { distanceText, durationText } from '@/utils/display';
 
-const action = { label: 'Show guidance', onPress: showFollowing };
+const action = { label: 'Show', accessibilityLabel: 'Show guidance', onPress: showFollowing };
 
 function LiveStrip({ following }: { following: Following }) {
   const { status, remainingM, silentS } = useGuidance(following);

@@ -1,5 +1,6 @@
-import { StyleSheet, Text, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Icon, type IconName, MARKER_GLYPHS } from '@/components/ui/Icon';
+import { Text } from '@/components/ui/Text';
 import type { Units } from '@/config/choices';
 import type { Guidance } from '@/core/follow/guidance';
 import type { Landmark } from '@/core/follow/landmarks';

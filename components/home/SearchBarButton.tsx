@@ -1,5 +1,6 @@
-import { Pressable, StyleSheet, Text } from 'react-native';
+import { Pressable, StyleSheet } from 'react-native';
 import { Icon } from '@/components/ui/Icon';
+import { Text } from '@/components/ui/Text';
 import { openScreen } from '@/services/navigation';
 import { useConnectionStore } from '@/stores/connectionStore';
 import { card, colors, pressed, sizes, space, text } from '@/style/theme';
@@ -15,7 +16,7 @@ export function SearchBarButton() {
       style={(state) => [styles.bar, state.pressed && pressed]}
     >
       <Icon name="search" color={colors.textMuted} />
-      <Text style={styles.prompt} numberOfLines={1}>
+      <Text style={styles.prompt} numberOfLines={1} adjustsFontSizeToFit>
         {isOnline ? 'Search places or coordinates' : 'Offline: search your library'}
       </Text>
       {!isOnline && <Icon name="cloud-off" size={20} color={colors.textMuted} />}

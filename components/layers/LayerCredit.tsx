@@ -1,4 +1,5 @@
-import { StyleSheet, Text } from 'react-native';
+import { StyleSheet } from 'react-native';
+import { Text } from '@/components/ui/Text';
 import { useMapLayers } from '@/hooks/useMapLayers';
 import { colors, space, text } from '@/style/theme';
 import type { MapViewport } from '@/types/geo';
@@ -13,7 +14,7 @@ export function LayerCredit({ viewport }: LayerCreditProps) {
   const credits = new Set([base, overlay].flatMap((layer) => layer?.attribution.split(', ') ?? []));
   if (credits.size === 0) return null;
   return (
-    <Text style={styles.credit} maxFontSizeMultiplier={1.3}>
+    <Text style={styles.credit} maxFontSizeMultiplier={1.15}>
       {[...credits].join(', ')}
     </Text>
   );

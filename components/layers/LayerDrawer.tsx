@@ -1,9 +1,10 @@
 import { Fragment, useState } from 'react';
-import { StyleSheet, Text, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Drawer } from '@/components/drawers/Drawer';
 import { Button, ButtonRow, grow } from '@/components/ui/Button';
 import { Segments } from '@/components/ui/Segments';
 import { Strip } from '@/components/ui/Strip';
+import { Text } from '@/components/ui/Text';
 import { OUTDOOR_LAYER_ID } from '@/config/layers';
 import { groupByRegion, isInRegions, reaches } from '@/core/tiles/layerChoice';
 import { useIsShort } from '@/hooks/useIsShort';

@@ -1,5 +1,6 @@
-import { Pressable, StyleSheet, Text, View } from 'react-native';
+import { Pressable, StyleSheet, View } from 'react-native';
 import { Icon } from '@/components/ui/Icon';
+import { Text } from '@/components/ui/Text';
 import { colors, pressed, radius, sizes, space, text } from '@/style/theme';
 import type { MapLayer } from '@/types/layers';
 

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, Text, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Svg, { G, Path, Rect } from 'react-native-svg';
+import { Text } from '@/components/ui/Text';
 import {
   BUILT_STYLES,
   GROUND_STYLES,

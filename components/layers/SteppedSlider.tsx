@@ -1,6 +1,7 @@
 import Slider from '@react-native-community/slider';
-import { StyleSheet, Text, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { IconButton } from '@/components/ui/IconButton';
+import { Text } from '@/components/ui/Text';
 import { colors, sizes, text } from '@/style/theme';
 
 interface SteppedSliderProps {

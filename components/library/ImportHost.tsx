@@ -1,8 +1,9 @@
-import { StyleSheet, Text, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Portal } from 'react-native-paper';
 import { Button, grow } from '@/components/ui/Button';
 import { DialogFrame } from '@/components/ui/DialogFrame';
 import { StateView } from '@/components/ui/StateView';
+import { Text } from '@/components/ui/Text';
 import { cancelImport } from '@/services/gpx/GpxImportService';
 import { useImportStore } from '@/stores/importStore';
 import { colors, radius, space, text } from '@/style/theme';

@@ -3,7 +3,7 @@ import { Button } from '@/components/ui/Button';
 import { Icon } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
 import { useLibraryViewStore } from '@/stores/libraryViewStore';
-import { colors, radius, sizes, space, text } from '@/style/theme';
+import { colors, radius, sizes, space, text, textGrowth } from '@/style/theme';
 import type { RecordKind } from '@/types/records';
 import { capitalized } from '@/utils/display';
 
@@ -28,6 +28,7 @@ export function LibraryFilters({ kind, query, onQuery }: LibraryFiltersProps) {
           returnKeyType="search"
           value={query}
           onChangeText={onQuery}
+          maxFontSizeMultiplier={textGrowth.pinned}
           style={styles.input}
         />
         {query !== '' && (

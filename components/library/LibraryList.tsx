@@ -1,7 +1,8 @@
 import { useDeferredValue, useMemo, useState } from 'react';
-import { FlatList, StyleSheet, Text, View } from 'react-native';
+import { FlatList, StyleSheet, View } from 'react-native';
 import type { IconName } from '@/components/ui/Icon';
 import { Skeleton, StateView } from '@/components/ui/StateView';
+import { Pinned, Text } from '@/components/ui/Text';
 import { searchItems, sortItems } from '@/core/library/arrange';
 import { useSummaries } from '@/hooks/useLibrary';
 import { useUnits } from '@/hooks/useUnits';
@@ -68,10 +69,12 @@ export function LibraryList({ kind }: LibraryListProps) {
     <>
       {!isEmpty && (
         <View style={[styles.inset, styles.filters]}>
-          <LibraryFilters kind={kind} query={query} onQuery={setQuery} />
-          <Text aria-live="polite" style={text.caption}>
-            {items.length < data.length ? `${numberText(items.length)} of ${total}` : total}
-          </Text>
+          <Pinned>
+            <LibraryFilters kind={kind} query={query} onQuery={setQuery} />
+            <Text aria-live="polite" style={text.caption}>
+              {items.length < data.length ? `${numberText(items.length)} of ${total}` : total}
+            </Text>
+          </Pinned>
         </View>
       )}
       <FlatList

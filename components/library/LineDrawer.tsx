@@ -1,8 +1,9 @@
 import { memo } from 'react';
-import { StyleSheet, Text, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Drawer } from '@/components/drawers/Drawer';
 import { ElevationProfile } from '@/components/profile/ElevationProfile';
 import { FigureRow } from '@/components/ui/FigureRow';
+import { Text } from '@/components/ui/Text';
 import { lineOf } from '@/core/geo/line';
 import { dateOf } from '@/core/library/arrange';
 import type { Spot } from '@/core/profile/spotAlong';

@@ -14,8 +14,8 @@ import { DrawerSpace } from '@/components/drawers/DrawerSpace';
 import { LayerDrawer } from '@/components/layers/LayerDrawer';
 import { LayerNotice } from '@/components/layers/LayerNotice';
 import { Button } from '@/components/ui/Button';
-import { IconButton } from '@/components/ui/IconButton';
 import { Strip } from '@/components/ui/Strip';
+import { Pinned } from '@/components/ui/Text';
 import { positionAtOffset, type Size } from '@/core/geo/camera';
 import { useBottomInset } from '@/hooks/useBottomInset';
 import { useIsWide } from '@/hooks/useIsWide';
@@ -28,6 +28,7 @@ import { MapButton } from './MapButton';
 import { MapCorner } from './MapCorner';
 import { MapRenderer } from './MapRenderer';
 import { StrokeSurface } from './StrokeSurface';
+import { TopCards } from './TopCards';
 import { useCameraTracking } from './useCameraTracking';
 import { useDrawnAreas } from './useDrawnAreas';
 import { useDrawnLines } from './useDrawnLines';
@@ -35,6 +36,16 @@ import { useMapCamera } from './useMapCamera';
 import { useUserOnMap } from './useUserOnMap';
 
 const NONE: never[] = [];
+/** Google's logo sits under the left corner on phones. */
+const LOGO_PX = Platform.select({ web: 0, default: 26 });
+/** The height that each part needs between the top cards and the drawer. Warnings come first. */
+const NEEDED_PX = {
+  credit: LOGO_PX + 24,
+  buttons: 66,
+  scale: LOGO_PX + 72,
+  recentre: LOGO_PX + 124,
+  rail: LOGO_PX + 170,
+};
 const UNAVAILABLE = Platform.select({
   web: 'This browser cannot draw the map, as it has no WebGL. Figures and alerts still work.',
   default:
@@ -105,8 +116,10 @@ function SizedStage({ ref, size, ...props }: MapStageProps & { size: Size }) {
   const left = isWide && drawerPx > 0 ? sizes.panelWidth : 0;
   const bottom = Math.max(bottomInset, isWide ? 0 : drawerPx);
   const padding = { top: topInset + topPx, right: 0, bottom, left };
+  const roomPx = size.height - topInset - bottom;
   const hasRoom = size.height - bottom > 220;
-  const hasButtons = hasRoom && (isWide || !isPickingLayer);
+  const fits = (part: keyof typeof NEEDED_PX) => roomPx - topPx >= NEEDED_PX[part];
+  const hasButtons = hasRoom && fits('buttons') && (isWide || !isPickingLayer);
   const rightPx = hasButtons ? sizes.mapButton + space.m : 0;
   useNoticeSpot({ footPx: size.height - bottom, leftPx: left, rightPx });
 
@@ -186,56 +199,54 @@ function SizedStage({ ref, size, ...props }: MapStageProps & { size: Size }) {
         />
       )}
       <View style={[styles.overlay, { top: topInset, left, bottom }]}>
-        <View
-          style={styles.topRow}
-          onLayout={({ nativeEvent }) => setTopPx(nativeEvent.layout.height)}
-        >
-          {props.onBack && (
-            <View style={styles.back}>
-              <IconButton icon="arrow-back" label="Back" onPress={props.onBack} />
-            </View>
-          )}
-          <View style={styles.topCards}>
+        <Pinned>
+          <TopCards roomPx={roomPx} onBack={props.onBack} onHeight={setTopPx}>
             {props.top}
             {status === 'unavailable' && <Strip isFloating tone="warning" message={UNAVAILABLE} />}
             {hasRoom && <LayerNotice viewport={viewport} />}
-          </View>
-        </View>
-        <View style={styles.body}>
-          <View style={styles.leftColumn}>
-            <View style={styles.rail}>{hasRoom && props.rail}</View>
-            {hasRoom && tracking.wasReleased && props.tracksUser && (
-              <Button
-                label="Recentre"
-                icon="near-me"
-                variant="plain"
-                style={styles.recentre}
-                onPress={tracking.locate}
-              />
-            )}
-            <MapCorner
-              viewport={viewport}
-              hasScale={hasRoom}
-              panelWidthPx={left}
-              belowPanelPx={size.height - topInset - drawerPx}
-            />
-          </View>
-          {hasButtons && (
-            <View style={styles.buttons}>
-              {props.buttons}
-              <MapButton
-                icon="my-location"
-                label={tracking.isTracking ? 'Following your position' : 'Locate me'}
-                fill={tracking.isTracking && user.fix ? colors.green : undefined}
-                onPress={tracking.locate}
-              />
-              {tracking.compass && (
-                <MapButton {...tracking.compass} iconRotationDeg={-viewport.headingDeg} />
+          </TopCards>
+          <View style={styles.body}>
+            <View style={styles.leftColumn}>
+              <View style={styles.rail}>{fits('rail') && props.rail}</View>
+              {hasRoom && fits('recentre') && tracking.wasReleased && props.tracksUser && (
+                <Button
+                  label="Recentre"
+                  icon="near-me"
+                  variant="plain"
+                  style={styles.recentre}
+                  onPress={tracking.locate}
+                />
               )}
-              <MapButton icon="layers" label="Map layers" onPress={() => setIsPickingLayer(true)} />
+              {fits('credit') && (
+                <MapCorner
+                  viewport={viewport}
+                  hasScale={hasRoom && fits('scale')}
+                  panelWidthPx={left}
+                  belowPanelPx={size.height - topInset - drawerPx}
+                />
+              )}
             </View>
-          )}
-        </View>
+            {hasButtons && (
+              <View style={styles.buttons}>
+                {props.buttons}
+                <MapButton
+                  icon="my-location"
+                  label={tracking.isTracking ? 'Following your position' : 'Locate me'}
+                  fill={tracking.isTracking && user.fix ? colors.green : undefined}
+                  onPress={tracking.locate}
+                />
+                {tracking.compass && (
+                  <MapButton {...tracking.compass} iconRotationDeg={-viewport.headingDeg} />
+                )}
+                <MapButton
+                  icon="layers"
+                  label="Map layers"
+                  onPress={() => setIsPickingLayer(true)}
+                />
+              </View>
+            )}
+          </View>
+        </Pinned>
       </View>
       <View style={[styles.drawers, isPickingLayer && styles.hidden]} aria-hidden={isPickingLayer}>
         {props.children}
@@ -250,21 +261,11 @@ function SizedStage({ ref, size, ...props }: MapStageProps & { size: Size }) {
 const styles = StyleSheet.create({
   stage: { flex: 1, backgroundColor: colors.fillStrong, overflow: 'hidden' },
   overlay: { position: 'absolute', right: 0, pointerEvents: 'box-none' },
-  topRow: {
-    flexDirection: 'row',
-    alignItems: 'flex-start',
-    gap: space.s,
-    padding: space.m,
-    paddingBottom: 0,
-    pointerEvents: 'box-none',
-  },
-  back: { ...shadow, backgroundColor: colors.white, borderRadius: sizes.button / 2 },
-  topCards: { flex: 1, maxWidth: 520, gap: space.s, pointerEvents: 'box-none' },
   body: {
     flex: 1,
     flexDirection: 'row',
     gap: space.s,
-    padding: space.m,
+    paddingHorizontal: space.m,
     paddingBottom: space.s,
     pointerEvents: 'box-none',
   },
@@ -273,8 +274,7 @@ const styles = StyleSheet.create({
     alignItems: 'flex-start',
     justifyContent: 'flex-end',
     gap: space.xs,
-    // Google's logo sits in this corner on phones.
-    paddingBottom: Platform.select({ web: 0, default: 26 }),
+    paddingBottom: LOGO_PX,
     pointerEvents: 'box-none',
   },
   rail: { flex: 1, pointerEvents: 'none' },

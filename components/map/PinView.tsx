@@ -1,6 +1,7 @@
-import { StyleSheet, Text, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, Path } from 'react-native-svg';
 import { Icon, MARKER_GLYPHS } from '@/components/ui/Icon';
+import { Text } from '@/components/ui/Text';
 import { inkOn } from '@/style/inkOn';
 import { colors, sizes, text } from '@/style/theme';
 import type { PinLook } from '@/types/map';

@@ -1,4 +1,5 @@
-import { StyleSheet, Text, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { Text } from '@/components/ui/Text';
 import { metresPerPixel } from '@/core/geo/mercator';
 import { useUnits } from '@/hooks/useUnits';
 import { colors, space, text } from '@/style/theme';

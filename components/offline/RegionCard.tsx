@@ -1,9 +1,10 @@
 import { useState } from 'react';
-import { Pressable, StyleSheet, Text, View } from 'react-native';
+import { Pressable, StyleSheet, View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { Icon } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
 import { Strip } from '@/components/ui/Strip';
+import { Text } from '@/components/ui/Text';
 import {
   pauseRegion,
   removeRegion,
@@ -75,9 +76,7 @@ export function RegionCard({ region, onShow }: RegionCardProps) {
           onPress={() => onShow()}
           style={(press) => [styles.words, press.pressed && pressed]}
         >
-          <Text style={text.label} numberOfLines={2}>
-            {name}
-          </Text>
+          <Text style={text.label}>{name}</Text>
         </Pressable>
         {isDone ? (
           <IconButton
@@ -149,7 +148,7 @@ const styles = StyleSheet.create({
     paddingBottom: space.m,
   },
   row: { flexDirection: 'row', alignItems: 'flex-start' },
-  words: { flex: 1, minHeight: sizes.touch, justifyContent: 'center' },
+  words: { flex: 1, minHeight: sizes.touch, justifyContent: 'center', paddingVertical: space.s },
   body: { paddingRight: space.m, gap: space.xs },
   track: { height: 6, borderRadius: 3, backgroundColor: colors.line, overflow: 'hidden' },
   bar: { height: '100%', backgroundColor: colors.blue },

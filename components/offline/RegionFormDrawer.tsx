@@ -1,13 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 import type { NativeStackNavigationProp } from '@react-navigation/native-stack';
 import { useState } from 'react';
-import { StyleSheet, Text } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Drawer } from '@/components/drawers/Drawer';
 import { SteppedSlider } from '@/components/layers/SteppedSlider';
 import { Button } from '@/components/ui/Button';
 import { Field } from '@/components/ui/Field';
 import { Skeleton } from '@/components/ui/StateView';
 import { Strip } from '@/components/ui/Strip';
+import { Text } from '@/components/ui/Text';
 import { REGION_NAME_MAX_CHARS } from '@/config/tiles';
 import { type RegionArea, zoomLimitsOf } from '@/core/tiles/regionPlan';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';

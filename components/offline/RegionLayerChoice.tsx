@@ -1,9 +1,10 @@
 import { useState } from 'react';
-import { Text, View } from 'react-native';
+import { View } from 'react-native';
 import { LayerRow } from '@/components/layers/LayerRow';
 import { Button } from '@/components/ui/Button';
 import { ListRow } from '@/components/ui/ListRow';
 import { Strip } from '@/components/ui/Strip';
+import { Text } from '@/components/ui/Text';
 import { reaches } from '@/core/tiles/layerChoice';
 import { coversAllOf, type RegionArea } from '@/core/tiles/regionPlan';
 import { useIsLocked } from '@/hooks/useMapLayers';

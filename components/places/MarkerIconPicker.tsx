@@ -1,5 +1,6 @@
-import { Pressable, StyleSheet, Text, View } from 'react-native';
+import { Pressable, StyleSheet, View } from 'react-native';
 import { Icon, MARKER_GLYPHS } from '@/components/ui/Icon';
+import { Text } from '@/components/ui/Text';
 import { MARKER_ICONS, type MarkerIcon } from '@/config/choices';
 import { colors, pressed, radius, sizes, space, text } from '@/style/theme';
 import { capitalized } from '@/utils/display';

@@ -1,9 +1,9 @@
 import { useState } from 'react';
-import { Text } from 'react-native';
 import { Drawer } from '@/components/drawers/Drawer';
 import { Button, ButtonRow, grow } from '@/components/ui/Button';
 import { IconButton } from '@/components/ui/IconButton';
 import { Strip } from '@/components/ui/Strip';
+import { Text } from '@/components/ui/Text';
 import type { Units } from '@/config/choices';
 import { bearingDeg, haversineM } from '@/core/geo/sphere';
 import { useElevation } from '@/hooks/useElevation';

@@ -1,4 +1,4 @@
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Drawer } from '@/components/drawers/Drawer';
 import { ElevationProfile } from '@/components/profile/ElevationProfile';
 import { ActivityPicker } from '@/components/ui/ActivityPicker';
@@ -6,6 +6,7 @@ import { Button, ButtonRow, grow } from '@/components/ui/Button';
 import { FigureRow } from '@/components/ui/FigureRow';
 import { IconButton } from '@/components/ui/IconButton';
 import { plannedDurationS } from '@/core/follow/duration';
+import { useIsShort } from '@/hooks/useIsShort';
 import { useIsWide } from '@/hooks/useIsWide';
 import type { RouteEditor } from '@/hooks/useRouteEditor';
 import type { Shortcut } from '@/hooks/useShortcuts';
@@ -14,9 +15,6 @@ import type { LatLon } from '@/types/geo';
 import { distanceText, durationText, heightText, UNKNOWN } from '@/utils/display';
 import { PlanNotices } from './PlanNotices';
 import { ShortcutList } from './ShortcutList';
-
-/** On a shorter screen the profile would leave too little map to draw on. */
-const PROFILE_IN_PEEK_FROM_PX = 780;
 
 interface PlanDrawerProps {
   title: string;
@@ -36,7 +34,8 @@ export function PlanDrawer({ title, editor, shortcuts, onScrub, onSave }: PlanDr
   const { plan, layout } = editor;
   const units = useUnits();
   const isWide = useIsWide();
-  const isTall = useWindowDimensions().height >= PROFILE_IN_PEEK_FROM_PX;
+  // In a short peek the profile would leave too little map to draw on.
+  const isShort = useIsShort();
   const isEmpty = layout.legs.length === 0;
   const draftNote = editor.hasChanges && editor.isDraftStored ? ' · Draft kept' : '';
   const climbText = (metres: number) =>
@@ -67,7 +66,7 @@ export function PlanDrawer({ title, editor, shortcuts, onScrub, onSave }: PlanDr
       }
       more={
         <>
-          {!isTall && profile}
+          {isShort && profile}
           <ActivityPicker value={plan.activity} onChange={editor.changeActivity} />
           <ButtonRow>
             <Button
@@ -114,7 +113,7 @@ export function PlanDrawer({ title, editor, shortcuts, onScrub, onSave }: PlanDr
         ]}
       />
       <PlanNotices editor={editor} />
-      {isTall && profile}
+      {!isShort && profile}
     </Drawer>
   );
 }

@@ -1,4 +1,5 @@
-import { StyleSheet, Text, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { Text } from '@/components/ui/Text';
 import type { Shortcut } from '@/hooks/useShortcuts';
 import { COMMAND_KEY_NAME, type KeyStroke } from '@/platform/shortcuts';
 import { colors, space, text } from '@/style/theme';

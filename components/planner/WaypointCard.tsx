@@ -1,6 +1,7 @@
-import { StyleSheet, Text, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Button, ButtonRow, grow } from '@/components/ui/Button';
 import { IconButton } from '@/components/ui/IconButton';
+import { Text } from '@/components/ui/Text';
 import type { RouteEditor } from '@/hooks/useRouteEditor';
 import { useUnits } from '@/hooks/useUnits';
 import { card, colors, space, text } from '@/style/theme';

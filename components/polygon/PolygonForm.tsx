@@ -1,5 +1,5 @@
 import { useMemo, useState } from 'react';
-import { Platform, Text } from 'react-native';
+import { Platform } from 'react-native';
 import { Drawer } from '@/components/drawers/Drawer';
 import { MapButton } from '@/components/map/MapButton';
 import { MapStage } from '@/components/map/MapStage';
@@ -8,6 +8,7 @@ import { ColorPicker } from '@/components/ui/ColorPicker';
 import { Field } from '@/components/ui/Field';
 import { FigureRow } from '@/components/ui/FigureRow';
 import { Strip } from '@/components/ui/Strip';
+import { Text } from '@/components/ui/Text';
 import { PRESET_COLORS } from '@/config/choices';
 import { boundsOf } from '@/core/geo/bounds';
 import { findCrossing } from '@/core/polygon/crossing';

@@ -1,5 +1,6 @@
-import { StyleSheet, Text, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Icon } from '@/components/ui/Icon';
+import { Text } from '@/components/ui/Text';
 import { MAX_ACCURACY_M } from '@/config/limits';
 import { useGpsNowMs } from '@/hooks/usePosition';
 import { FIX_FRESH_FOR_MS } from '@/hooks/useRecordingClock';

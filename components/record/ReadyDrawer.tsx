@@ -1,9 +1,9 @@
 import { useState } from 'react';
-import { Text } from 'react-native';
 import { Drawer } from '@/components/drawers/Drawer';
 import { Button } from '@/components/ui/Button';
 import { Skeleton } from '@/components/ui/StateView';
 import { Strip } from '@/components/ui/Strip';
+import { Text } from '@/components/ui/Text';
 import { canUse } from '@/core/plans/access';
 import { useNow } from '@/hooks/useNow';
 import { reopenRecording, startRecording } from '@/services/recording/RecordingService';

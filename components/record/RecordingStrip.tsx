@@ -1,5 +1,6 @@
-import { Pressable, StyleSheet, Text } from 'react-native';
+import { Pressable, StyleSheet, View } from 'react-native';
 import { Icon } from '@/components/ui/Icon';
+import { Pinned, Text } from '@/components/ui/Text';
 import { useRecordingClock } from '@/hooks/useRecordingClock';
 import { useUnits } from '@/hooks/useUnits';
 import { openScreen } from '@/services/navigation';
@@ -51,12 +52,12 @@ function ActiveStrip({ recording }: ActiveStripProps) {
       style={(state) => [styles.strip, { backgroundColor: look.fill }, state.pressed && pressed]}
     >
       <Icon name={look.icon} size={20} color={look.ink} />
-      <Text style={[styles.label, { color: look.ink }]} maxFontSizeMultiplier={1.2}>
-        {label}
-      </Text>
-      <Text style={[styles.figures, { color: look.ink }]} maxFontSizeMultiplier={1.2}>
-        {figures}
-      </Text>
+      <View style={styles.words}>
+        <Pinned>
+          <Text style={[styles.label, { color: look.ink }]}>{label}</Text>
+          <Text style={[styles.figures, { color: look.ink }]}>{figures}</Text>
+        </Pinned>
+      </View>{' '}
       <Icon name="chevron-right" size={20} color={look.ink} />
     </Pressable>
   );
@@ -70,6 +71,14 @@ const styles = StyleSheet.create({
     gap: space.s,
     paddingHorizontal: space.m,
   },
-  label: { ...text.note, flex: 1, fontWeight: '600' },
+  words: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: space.s,
+    paddingVertical: space.xs,
+  },
+  label: { ...text.note, flexShrink: 1, fontWeight: '600' },
   figures: { ...text.note, fontWeight: '700', fontVariant: ['tabular-nums'] },
 });

@@ -2,7 +2,7 @@ import { ActivityIndicator, StyleSheet, TextInput, View } from 'react-native';
 import { IconButton } from '@/components/ui/IconButton';
 import { POSITION_TEXT_MAX_CHARS } from '@/core/coordinates/readPosition';
 import { closeScreen } from '@/services/navigation';
-import { colors, radius, sizes, space, text } from '@/style/theme';
+import { colors, radius, sizes, space, text, textGrowth } from '@/style/theme';
 
 interface SearchFieldProps {
   value: string;
@@ -29,6 +29,7 @@ export function SearchField({ value, isBusy, onChange, onSubmit }: SearchFieldPr
           onChangeText={onChange}
           onSubmitEditing={onSubmit}
           onKeyPress={({ nativeEvent }) => nativeEvent.key === 'Escape' && closeScreen()}
+          maxFontSizeMultiplier={textGrowth.pinned}
           style={styles.input}
         />
         <View style={styles.trailing}>

@@ -1,7 +1,8 @@
 import { useEffect } from 'react';
-import { StyleSheet, Text, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { IconButton } from '@/components/ui/IconButton';
+import { Text } from '@/components/ui/Text';
 import { isSimulationOffered } from '@/services/position/LocationAccessService';
 import { offerSimulatedLine, setSimulatedWalking } from '@/services/position/SimulationService';
 import { useServerStore } from '@/stores/serverStore';

@@ -1,6 +1,7 @@
-import { StyleSheet, Text, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { Icon, type IconName } from '@/components/ui/Icon';
+import { Text } from '@/components/ui/Text';
 import { useSyncStatus, type SyncPhase } from '@/hooks/useSyncStatus';
 import { openScreen } from '@/services/navigation';
 import { showRefusals, showSyncPaywall, syncNow } from '@/services/sync/SyncService';

@@ -3,13 +3,13 @@ import {
   Pressable,
   type StyleProp,
   StyleSheet,
-  Text,
   View,
   type ViewStyle,
 } from 'react-native';
 import type { ReactNode } from 'react';
 import { colors, pressed, radius, sizes, space, text } from '@/style/theme';
 import { Icon, type IconName } from './Icon';
+import { Text } from './Text';
 
 const VARIANTS = {
   primary: { fill: colors.blueInk, ink: colors.white },

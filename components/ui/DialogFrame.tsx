@@ -5,7 +5,6 @@ import {
   Pressable,
   ScrollView,
   StyleSheet,
-  Text,
   View,
 } from 'react-native';
 import { Portal } from 'react-native-paper';
@@ -13,6 +12,7 @@ import { useBackAction } from '@/hooks/useBackAction';
 import { useModalFocus } from '@/hooks/useModalFocus';
 import { card, colors, space, text } from '@/style/theme';
 import { ButtonRow } from './Button';
+import { Pinned, Text } from './Text';
 
 interface DialogFrameProps {
   title: string;
@@ -33,19 +33,23 @@ export function DialogFrame({ title, children, buttons, onDismiss }: DialogFrame
       <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
         <Pressable aria-hidden tabIndex={-1} style={StyleSheet.absoluteFill} onPress={onDismiss} />
         <View ref={focusRef} role="dialog" aria-modal aria-label={title} style={styles.dialog}>
-          <Text role="heading" aria-level={2} style={text.title}>
-            {title}
-          </Text>
-          {children ? (
-            <ScrollView
-              style={styles.scroller}
-              keyboardShouldPersistTaps="handled"
-              contentContainerStyle={styles.content}
-            >
-              {children}
-            </ScrollView>
-          ) : null}
-          {buttons && <ButtonRow>{buttons}</ButtonRow>}
+          <ScrollView
+            style={styles.scroller}
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={styles.content}
+          >
+            <Pinned>
+              <Text role="heading" aria-level={2} style={text.title}>
+                {title}
+              </Text>
+            </Pinned>
+            {children}
+          </ScrollView>
+          {buttons && (
+            <Pinned>
+              <ButtonRow>{buttons}</ButtonRow>
+            </Pinned>
+          )}
         </View>
       </KeyboardAvoidingView>
     </Portal>

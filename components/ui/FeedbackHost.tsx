@@ -1,10 +1,11 @@
-import { StyleSheet, Text } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Portal, Snackbar } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useFeedbackStore } from '@/stores/feedbackStore';
-import { space, text } from '@/style/theme';
+import { space, text, textGrowth } from '@/style/theme';
 import { Button, grow } from './Button';
 import { DialogFrame } from './DialogFrame';
+import { Text } from './Text';
 
 const NOTICE_MS = 4000;
 const READING_MS_PER_CHAR = 50;
@@ -62,9 +63,11 @@ export function FeedbackHost() {
               (notice.action ? ACTION_MS : 0)
             }
             onDismiss={dismissNotice}
-            action={notice.action}
+            maxFontSizeMultiplier={textGrowth.pinned}
+            action={notice.action && { ...notice.action, maxFontSizeMultiplier: textGrowth.pinned }}
             wrapperStyle={[styles.wrapper, place]}
-            style={[styles.snackbar, !notice.action && styles.passive]}
+            pointerEvents={notice.action ? 'box-none' : 'none'}
+            style={styles.snackbar}
           >
             {notice.message}
           </Snackbar>
@@ -84,5 +87,4 @@ const styles = StyleSheet.create({
     justifyContent: 'flex-end',
   },
   snackbar: { width: '100%', maxWidth: 480 },
-  passive: { pointerEvents: 'none' },
 });

@@ -1,7 +1,8 @@
 import { useState } from 'react';
-import { StyleSheet, Text, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { TextInput, type TextInputProps } from 'react-native-paper';
 import { colors, space, text } from '@/style/theme';
+import { Text } from './Text';
 
 interface FieldProps extends Omit<TextInputProps, 'label' | 'error' | 'mode'> {
   label: string;

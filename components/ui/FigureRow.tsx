@@ -1,5 +1,7 @@
-import { Platform, StyleSheet, Text, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
+import { useIsLargeText } from '@/hooks/useTextSize';
 import { colors, space, text } from '@/style/theme';
+import { Pinned, Text } from './Text';
 
 export interface Figure {
   label: string;
@@ -10,11 +12,25 @@ export interface Figure {
 
 interface FigureRowProps {
   figures: Figure[];
-  size?: 'figure' | 'figureLarge' | 'figureHuge';
+  size?: 'figure' | 'figureLarge';
 }
 
 /** Figures side by side. Each is one element, labelled "Distance: 12.40 km". */
-export function FigureRow({ figures, size = 'figure' }: FigureRowProps) {
+export function FigureRow({ figures, size }: FigureRowProps) {
+  const takesTwoLines = useIsLargeText() && figures.length > 3;
+  const lines = takesTwoLines ? [figures.slice(0, 2), figures.slice(2)] : [figures];
+  return (
+    <View style={styles.lines}>
+      <Pinned>
+        {lines.map((line, index) => (
+          <FigureLine key={index} figures={line} size={size} />
+        ))}
+      </Pinned>
+    </View>
+  );
+}
+
+function FigureLine({ figures, size = 'figure' }: FigureRowProps) {
   return (
     <View style={styles.row}>
       {figures.map(({ label, value, note }, index) => {
@@ -27,12 +43,7 @@ export function FigureRow({ figures, size = 'figure' }: FigureRowProps) {
             aria-label={`${label}: ${value}${note ? `, ${note}` : ''}`}
             style={[styles.figure, index > 0 && styles.divided]}
           >
-            <Text
-              style={text[size]}
-              numberOfLines={1}
-              adjustsFontSizeToFit
-              maxFontSizeMultiplier={1.4}
-            >
+            <Text style={text[size]} numberOfLines={1} adjustsFontSizeToFit>
               {amount}
               {unit && <Text style={styles.unit}>{unit}</Text>}
             </Text>
@@ -46,7 +57,8 @@ export function FigureRow({ figures, size = 'figure' }: FigureRowProps) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'flex-start' },
+  lines: { gap: space.s },
+  row: { flexDirection: 'row' },
   figure: {
     flex: 1,
     alignItems: 'center',

@@ -1,7 +1,9 @@
 import type { ReactNode } from 'react';
-import { Pressable, StyleSheet, Text, View } from 'react-native';
+import { Pressable, StyleSheet, View } from 'react-native';
+import { useIsLargeText } from '@/hooks/useTextSize';
 import { colors, pressed, space, text } from '@/style/theme';
 import { Icon, type IconName } from './Icon';
+import { Text } from './Text';
 
 interface ListRowProps {
   title: string;
@@ -18,11 +20,13 @@ interface ListRowProps {
 
 export function ListRow(props: ListRowProps) {
   const { title, subtitle, icon, iconColor = colors.blue, leading, trailing, onPress } = props;
+  const isLargeText = useIsLargeText();
+  const main = [styles.main, isLargeText && styles.wide];
   const content = (
     <>
       {leading ?? (icon && <Icon name={icon} color={iconColor} />)}
       <View style={styles.words}>
-        <Text style={text.label} numberOfLines={2}>
+        <Text style={text.label} numberOfLines={isLargeText ? undefined : 2}>
           {title}
         </Text>
         {subtitle ? <Text style={text.note}>{subtitle}</Text> : null}
@@ -30,18 +34,18 @@ export function ListRow(props: ListRowProps) {
     </>
   );
   return (
-    <View style={styles.row}>
+    <View style={[styles.row, isLargeText && styles.wrapping]}>
       {onPress ? (
         <Pressable
           role="button"
           aria-label={props.accessibilityLabel ?? (subtitle ? `${title}, ${subtitle}` : title)}
           onPress={() => onPress()}
-          style={(state) => [styles.main, state.pressed && pressed]}
+          style={(state) => [main, state.pressed && pressed]}
         >
           {content}
         </Pressable>
       ) : (
-        <View style={styles.main}>{content}</View>
+        <View style={main}>{content}</View>
       )}
       {trailing}
     </View>
@@ -50,6 +54,9 @@ export function ListRow(props: ListRowProps) {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: space.s },
+  // With large text, a wide trailing button moves beneath the words.
+  wrapping: { flexWrap: 'wrap', justifyContent: 'flex-end' },
+  wide: { minWidth: '62%' },
   main: {
     flex: 1,
     minHeight: 56,

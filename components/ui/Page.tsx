@@ -4,7 +4,6 @@ import {
   type LayoutChangeEvent,
   ScrollView,
   StyleSheet,
-  Text,
   View,
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -12,6 +11,7 @@ import { useBottomInset } from '@/hooks/useBottomInset';
 import { useNoticeSpot } from '@/hooks/useNoticeSpot';
 import { colors, radius, sizes, space, text } from '@/style/theme';
 import { IconButton } from './IconButton';
+import { Pinned, Text } from './Text';
 
 interface PageProps {
   title: string;
@@ -38,10 +38,12 @@ export function Page({ title, children, onBack, headerRight, hasOwnList }: PageP
       >
         <View style={[styles.column, styles.headerRow, onBack && styles.headerWithBack]}>
           {onBack && <IconButton icon="arrow-back" label="Back" onPress={onBack} />}
-          <Text role="heading" style={styles.title} numberOfLines={1}>
-            {title}
-          </Text>
-          {headerRight}
+          <Pinned>
+            <Text role="heading" style={styles.title} numberOfLines={1}>
+              {title}
+            </Text>
+            {headerRight}
+          </Pinned>
         </View>
       </View>
       {hasOwnList ? (

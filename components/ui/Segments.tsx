@@ -1,6 +1,7 @@
-import { Pressable, StyleSheet, Text, View } from 'react-native';
-import { colors, pressed, radius, sizes, space, text } from '@/style/theme';
+import { Pressable, StyleSheet, View } from 'react-native';
+import { colors, pressed, radius, sizes, space, text, textGrowth } from '@/style/theme';
 import { Icon, type IconName } from './Icon';
+import { Text } from './Text';
 
 interface SegmentsProps<Value extends string> {
   /** Names the group for screen readers. */
@@ -37,7 +38,7 @@ export function Segments<Value extends string>({
             ]}
           >
             {option.icon && <Icon name={option.icon} size={20} color={ink} />}
-            <Text style={[styles.label, { color: ink }]} maxFontSizeMultiplier={1.4}>
+            <Text style={[styles.label, { color: ink }]} maxFontSizeMultiplier={textGrowth.pinned}>
               {option.label}
             </Text>
           </Pressable>

@@ -1,7 +1,8 @@
-import { StyleSheet, Text, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { colors, radius, space, text } from '@/style/theme';
 import { Button } from './Button';
 import { Icon, type IconName } from './Icon';
+import { Text } from './Text';
 
 interface StateViewProps {
   icon: IconName;

@@ -1,8 +1,10 @@
-import { StyleSheet, Text, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { usePinnedScale } from '@/hooks/useTextSize';
 import { colors, radius, shadow, sizes, space, text } from '@/style/theme';
 import { Button } from './Button';
 import { Icon, type IconName } from './Icon';
 import { IconButton } from './IconButton';
+import { Text } from './Text';
 
 const TONES = {
   danger: { fill: colors.redTint, ink: colors.redInk, icon: 'error-outline' },
@@ -12,13 +14,13 @@ const TONES = {
 } as const;
 
 /** With less room than this for the words, the action moves beneath them. */
-const MESSAGE_MIN_PX = 150;
+const MESSAGE_MIN_PX = 178;
 
 interface StripProps {
   tone: keyof typeof TONES;
   message: string;
   icon?: IconName;
-  action?: { label: string; onPress: () => void };
+  action?: { label: string; accessibilityLabel?: string; onPress: () => void };
   onDismiss?: () => void;
   /** Adds a shadow, for a strip that lies on the map. */
   isFloating?: boolean;
@@ -27,19 +29,20 @@ interface StripProps {
 /** A tinted line of warning or status, with at most one thing to do about it. */
 export function Strip({ tone, message, icon, action, onDismiss, isFloating }: StripProps) {
   const { fill, ink, icon: toneIcon } = TONES[tone];
-  const { fontScale } = useWindowDimensions();
-  const minWidth = action ? MESSAGE_MIN_PX * Math.min(fontScale, 1.2) : 0;
+  const minWidth = MESSAGE_MIN_PX * usePinnedScale();
   return (
     <View style={[styles.strip, { backgroundColor: fill }, isFloating && shadow]}>
-      <Icon name={icon ?? toneIcon} size={20} color={ink} />
-      <View style={styles.words}>
-        <Text
-          role={tone === 'danger' ? 'alert' : undefined}
-          aria-live={tone === 'danger' ? 'assertive' : 'polite'}
-          style={[styles.message, { color: ink, minWidth }]}
-        >
-          {message}
-        </Text>
+      <View style={styles.lines}>
+        <View style={[styles.words, action && { minWidth }]}>
+          <Icon name={icon ?? toneIcon} size={20} color={ink} />
+          <Text
+            role={tone === 'danger' ? 'alert' : undefined}
+            aria-live={tone === 'danger' ? 'assertive' : 'polite'}
+            style={[styles.message, { color: ink }]}
+          >
+            {message}
+          </Text>
+        </View>
         {action && <Button variant="plain" {...action} style={styles.action} />}
       </View>
       {onDismiss && <IconButton icon="close" label="Dismiss" color={ink} onPress={onDismiss} />}
@@ -57,13 +60,20 @@ const styles = StyleSheet.create({
     paddingRight: space.xs,
     borderRadius: radius.input,
   },
-  words: {
+  lines: {
     flex: 1,
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'flex-end',
   },
-  message: { ...text.note, fontWeight: '600', flex: 1, paddingVertical: space.s },
+  words: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: space.s },
+  message: {
+    ...text.note,
+    fontWeight: '600',
+    flex: 1,
+    paddingVertical: space.s,
+    paddingRight: space.xs,
+  },
   action: { paddingHorizontal: space.s, minHeight: sizes.touch, maxWidth: '100%' },
 });

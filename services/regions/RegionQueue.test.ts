@@ -271,6 +271,43 @@ describe('a finished region', () => {
     await expect.poll(() => app.region('west').state, PATIENT).toBe('paused');
   });
 
+  test.each([Infinity, 30])(
+    'is downloaded again on a phone restored without its tiles, killed at step %d',
+    async (steps) => {
+      const { provider, device, app: before } = await downloaded();
+      await before.add('north', NORTH, 10, 14);
+      await before.ended('north');
+      await before.view(tileAt({ lat: 42.55, lon: 1.64 }, 13));
+      device.images.clear();
+      device.hold = 'connection';
+      const launching = device.launch();
+      device.stepsToLive = steps;
+      await Promise.race([launching, sleep(steps === Infinity ? 30_000 : 100)]);
+
+      const app = await device.launch();
+      await expect.poll(() => app.region('west')).toMatchObject({ state: 'paused', progress: 0 });
+      expect(app.region('north')).toMatchObject({ state: 'paused', progress: 0 });
+      expect(findInconsistencies(device)).toEqual([]);
+      provider.asked = [];
+      device.hold = null;
+      app.queue.review();
+      expect((await app.ended('west')).state).toBe('done');
+      expect((await app.ended('north')).state).toBe('done');
+      expect(new Set(provider.asked)).toEqual(new Set([...keysOf(WEST, 10, 13), ...keysOf(NORTH)]));
+    },
+  );
+
+  test('is listed when the database takes no more writes', async () => {
+    const { provider, device, app: before } = await downloaded();
+    provider.statusOf = () => 403;
+    await before.add('north', NORTH, 10, 14);
+    await before.ended('north');
+    device.connection.exec(`CREATE TRIGGER full_disk BEFORE UPDATE ON regions
+      BEGIN SELECT raise(ABORT, 'database or disk is full'); END`);
+    const app = await device.launch();
+    expect([app.region('west').state, app.region('north').state]).toEqual(['done', 'failed']);
+  });
+
   test('is enlarged from its deepest level, and other tiles by three levels at most', async () => {
     const { app } = await downloaded();
     const standInZoom = async (lon: number, z: number) =>

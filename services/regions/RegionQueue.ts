@@ -15,6 +15,7 @@ import {
   recountRegion,
   type RegionDraft,
   type RegionRow,
+  requeueUnfinished,
   selectColumns,
   selectColumnTiles,
   selectRegions,
@@ -39,14 +40,16 @@ export class RegionQueue {
   constructor(private readonly options: RegionQueueOptions) {}
 
   /** Reads the regions again and carries on with the unfinished ones, the failed included. */
-  load(): Promise<void> {
-    return this.change(async (sql) => {
-      await sql.run(`UPDATE regions SET state = 'queued', failure = NULL WHERE state = 'failed'`);
-      const unfinished = await sql.all<{ id: string }>(
-        `SELECT id FROM regions WHERE state <> 'done'`,
-      );
-      for (const { id } of unfinished) await recountRegion(sql, id);
+  async load(): Promise<void> {
+    const { database } = this.options;
+    await this.changes.add(async () => {
+      // On a full disk the regions are listed as they were stored, so that one can be deleted.
+      await database
+        .transaction(requeueUnfinished)
+        .catch((error) => console.warn('Unfinished regions were not queued again.', error));
+      this.rows = await selectRegions(database);
     });
+    this.review();
   }
 
   /** Throws, and adds nothing, if the region is too large for the cap or for the free space. */

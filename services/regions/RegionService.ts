@@ -60,9 +60,9 @@ export async function startRegions(): Promise<void> {
     useConnectionStore,
     useDownloadSettingsStore,
   ];
+  tileStore.onPinnedLost = loadRegions;
   await loadRegions();
   for (const store of conditions) store.subscribe(() => queue.review());
-  tileStore.onPinnedLost = loadRegions;
 }
 
 /** False, with the paywall or the add-on prompt open, unless the user may download these layers. */

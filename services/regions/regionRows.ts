@@ -74,6 +74,12 @@ export async function recountRegion(sql: Sql, id: string): Promise<RegionCounts 
   return counts;
 }
 
+export async function requeueUnfinished(sql: Sql): Promise<void> {
+  await sql.run(`UPDATE regions SET state = 'queued', failure = NULL WHERE state = 'failed'`);
+  const unfinished = await sql.all<{ id: string }>(`SELECT id FROM regions WHERE state <> 'done'`);
+  for (const { id } of unfinished) await recountRegion(sql, id);
+}
+
 /** Shallow levels first, so that an unfinished download already shows the whole area. */
 export function selectColumns(sql: Sql, id: string): Promise<LayerColumn[]> {
   return sql.all(

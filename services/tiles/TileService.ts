@@ -17,6 +17,6 @@ export async function startTiles(): Promise<void> {
   useSessionStore.subscribe(() => tileFetcher.wake());
   watchInFront((isInFront) => isInFront && catchUp());
   tileFetcher.onRefused = refreshAccount;
-  await startRegions();
-  await Promise.all([refreshCatalogue(), tileStore.recover()]);
+  // The store is looked over before any new tile can land in it.
+  await Promise.all([tileStore.recover(), startRegions().then(refreshCatalogue)]);
 }

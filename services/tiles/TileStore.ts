@@ -9,9 +9,12 @@ import type { Sql } from '@/types/sql';
 import { Gatherer } from './Gatherer';
 import {
   deleteTiles,
+  markAllInFlux,
   markInFlux,
   markSettled,
   type NewTileRow,
+  selectEndImages,
+  selectInFlux,
   selectTiles,
   TILE_ADDRESS,
   type TileRow,
@@ -69,7 +72,7 @@ export class TileStore {
   async find(tile: LayerTile): Promise<TileRow | undefined> {
     const row = await this.rowOf(tile);
     if (!row || (await this.isIntact(row))) return row;
-    await this.changes.add(() => this.settle([tile]));
+    if (await this.changes.add(() => this.settle([tile]))) this.onPinnedLost();
     return this.rowOf(tile);
   }
 
@@ -107,11 +110,19 @@ export class TileStore {
     if (tiles.length > 0) await this.changes.add(() => this.remove(async () => tiles));
   }
 
-  /** Finishes what a kill cut short. Its cost does not depend on how many tiles are stored. */
+  /** Finishes what a kill cut short. Unless the images are gone, it costs the same for any store. */
   async recover(): Promise<void> {
-    await this.changes.add(async () =>
-      this.settle(await this.options.database.all(`SELECT ${TILE_ADDRESS} FROM tiles_in_flux`)),
-    );
+    const { database } = this.options;
+    await this.changes.add(() => this.doubtAllIfImagesAreGone());
+    let hasLostPinned = false;
+    const settleBatch = async () => {
+      const tiles = await selectInFlux(database, EVICTION_BATCH);
+      if (tiles.length > 0 && (await this.settle(tiles))) hasLostPinned = true;
+      return tiles.length;
+    };
+    let settled = EVICTION_BATCH;
+    while (settled === EVICTION_BATCH) settled = await this.changes.add(settleBatch);
+    if (hasLostPinned) this.onPinnedLost();
     await this.dropReleased();
   }
 
@@ -146,6 +157,14 @@ export class TileStore {
 
   private async isIntact(row: TileRow): Promise<boolean> {
     return row.bytes === 0 || (await this.options.files.sizeOf(row)) === row.bytes;
+  }
+
+  /** A backup holds the index but not the images, so a restored phone has only the promises. */
+  private async doubtAllIfImagesAreGone(): Promise<void> {
+    const { database, files } = this.options;
+    const ends = await selectEndImages(database);
+    const sizes = await Promise.all(ends.map((tile) => files.sizeOf(tile)));
+    if (ends.length > 0 && sizes.every((size) => size === 0)) await markAllInFlux(database);
   }
 
   private async write(saves: TileSave[]): Promise<void> {
@@ -211,9 +230,8 @@ export class TileStore {
     return tiles.length;
   }
 
-  /** Makes each tile's row and file agree again. */
-  private async settle(tiles: LayerTile[]): Promise<void> {
-    if (tiles.length === 0) return;
+  /** Makes each tile's row and file agree again. True if a region has lost any. */
+  private async settle(tiles: LayerTile[]): Promise<boolean> {
     const { database, files, now } = this.options;
     const rows = new Map((await this.lookUp(tiles)).map((row) => [tileKey(row), row]));
     const kept: TileRow[] = [];
@@ -228,6 +246,6 @@ export class TileStore {
     await upsertTiles(database, kept, now());
     await this.remove(async () => lost);
     await markSettled(database, tiles);
-    if (lost.some((tile) => rows.get(tileKey(tile))?.isPinned)) this.onPinnedLost();
+    return lost.some((tile) => rows.get(tileKey(tile))?.isPinned);
   }
 }

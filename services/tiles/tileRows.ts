@@ -87,6 +87,21 @@ export async function markInFlux(sql: Sql, tiles: readonly LayerTile[]): Promise
   ]);
 }
 
+export async function markAllInFlux(sql: Sql): Promise<void> {
+  await sql.run('INSERT OR IGNORE INTO tiles_in_flux SELECT layer_id, z, x, y FROM tiles');
+}
+
+export function selectInFlux(sql: Sql, limit: number): Promise<LayerTile[]> {
+  return sql.all(`SELECT ${TILE_ADDRESS} FROM tiles_in_flux LIMIT ${limit}`);
+}
+
+/** The first and the last tile that have an image, which the key finds without a scan. */
+export function selectEndImages(sql: Sql): Promise<LayerTile[]> {
+  const end = (order: 'ASC' | 'DESC') => `SELECT * FROM (SELECT ${TILE_ADDRESS} FROM tiles
+    WHERE bytes > 0 ORDER BY layer_id ${order}, z ${order}, x ${order}, y ${order} LIMIT 1)`;
+  return sql.all(`${end('ASC')} UNION ALL ${end('DESC')}`);
+}
+
 export async function markSettled(sql: Sql, tiles: readonly LayerTile[]): Promise<void> {
   await sql.run(`DELETE FROM tiles_in_flux WHERE ${AMONG_ADDRESSES}`, [asAddresses(tiles)]);
 }

@@ -16,7 +16,11 @@ function writeWhole(target: File, content: Uint8Array | string): void {
   target.parentDirectory.create({ intermediates: true, idempotent: true });
   const draft = new File(root, 'incoming.part');
   if (typeof content === 'string') draft.write(content, { encoding: 'base64' });
-  else draft.write(content);
+  else {
+    draft.write(content);
+    // On a disk that fills up, Android writes the bytes that fit and reports nothing.
+    if (draft.size !== content.length) throw new Error('No space left on device');
+  }
   draft.moveSync(target, { overwrite: true });
 }
 

@@ -2,6 +2,7 @@ import { rmSync } from 'node:fs';
 import { join } from 'node:path';
 import { tileAt } from '@/core/tiles/grid';
 import { BASE_TILE_RGB, plainPng } from '@/e2e/support/tileServer';
+import { disk } from './fakes/fileSystem';
 import { setNetwork } from './fakes/network';
 import { drawnAt } from './fakes/urlTile';
 import { deviceFolder, pause } from './rig/device';
@@ -180,6 +181,17 @@ test('the second of two overlapping regions is still complete after all that can
   setNetwork('wifi');
   await app.seeNo(/^\d+ of \d+ tiles/);
   await expectDrawn(app, second, 10, ['grid', 'usgs-topo 10']);
+});
+
+test('a tile that the disk cuts short does not replace the stored one', async () => {
+  await rig.launchHeadless();
+  const { tileFiles } = require('@/platform/tileFiles');
+  const tile = { ...tileAt(WHITNEY, 14), layerId: 'usgs-topo' };
+  const image = new Uint8Array(plainPng(BASE_TILE_RGB));
+  await tileFiles.write([{ tile, image }]);
+  disk.freeBytes = 30;
+  await expect(tileFiles.write([{ tile, image }])).rejects.toThrow('No space');
+  expect(await tileFiles.read(tile)).toEqual(image);
 });
 
 test('an add-on region outlives the plan, but is neither refreshed nor repaired', async () => {

@@ -6,7 +6,7 @@ import { currentProcess, deviceFolder, deviceState, nativeCall } from '../rig/de
 
 const app = currentProcess();
 
-/** At 0 free bytes, writes fail. */
+/** At 0 free bytes, writes fail. With a few, Android writes the bytes that fit and says nothing. */
 export const disk = deviceState('disk', () => ({ freeBytes: 20e9 }));
 
 /** What other apps offer under `content:` URIs. */
@@ -78,7 +78,8 @@ export class File extends Entry {
     { encoding = 'utf8' }: { encoding?: 'utf8' | 'base64' } = {},
   ) {
     if (disk.freeBytes <= 0) throw new Error('No space left on device');
-    change(() => fs.writeFileSync(this.path, content, { encoding }));
+    const fitting = typeof content === 'string' ? content : content.subarray(0, disk.freeBytes);
+    change(() => fs.writeFileSync(this.path, fitting, { encoding }));
   }
 
   bytes() {

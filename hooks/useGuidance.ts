@@ -4,6 +4,7 @@ import type { Course } from '@/core/follow/Course';
 import { guidanceOf } from '@/core/follow/guidance';
 import { landmarksAlong } from '@/core/follow/landmarks';
 import type { Following } from '@/core/follow/session';
+import { onDeviceClock } from '@/services/position/gpsClock';
 import { useSummaries } from './useLibrary';
 import { useGpsNowMs } from './usePosition';
 
@@ -14,7 +15,7 @@ export function useGuidance({ course, session }: Following) {
   const guidance = useMemo(() => guidanceOf(course, progress), [course, progress]);
   const silentMs = nowMs - (progress.lastUsableFix?.t ?? startedAtMs);
   const isSilent = silentMs > STALE_POSITION_MS && !progress.hasArrived;
-  return { ...guidance, nowMs, silentS: isSilent ? silentMs / 1000 : null };
+  return { ...guidance, nowMs: onDeviceClock(nowMs), silentS: isSilent ? silentMs / 1000 : null };
 }
 
 export type LiveGuidance = ReturnType<typeof useGuidance>;

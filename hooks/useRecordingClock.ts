@@ -1,3 +1,4 @@
+import { onDeviceClock } from '@/services/position/gpsClock';
 import type { ActiveRecording } from '@/stores/recordingStore';
 import { useSimulationStore } from '@/stores/simulationStore';
 import { useGpsNowMs } from './usePosition';
@@ -21,6 +22,7 @@ export function useRecordingClock({
   return {
     elapsedS: (elapsedMs + (isRunning ? Math.max(0, nowMs - viewedAtMs) : 0)) / 1000,
     speedMps: isRunning && silenceMs < FIX_FRESH_FOR_MS ? speedMps : null,
-    signalLostAtMs: isRunning && silenceMs >= SIGNAL_LOST_AFTER_MS ? signalAtMs : null,
+    signalLostAtMs:
+      isRunning && silenceMs >= SIGNAL_LOST_AFTER_MS ? onDeviceClock(signalAtMs) : null,
   };
 }

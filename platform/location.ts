@@ -14,6 +14,9 @@ const EVERY_FIX = { accuracy: Location.Accuracy.Highest, timeInterval: 1000, dis
 /** The task and the watch get the same fixes within moments of each other. */
 const STREAMS_APART_MS = 10_000;
 
+const REVIVE_AFTER_MS = 3000;
+const UNKNOWN_HEADING = -1;
+
 let newestTaskFixMs = -Infinity;
 let standInForTask: ((fix: Fix) => void) | undefined;
 
@@ -29,6 +32,30 @@ function toFix({ coords, timestamp }: Location.LocationObject): Fix {
   };
 }
 
+/** iOS ends a watch for good at an error, such as location switched off or a magnet nearby. */
+async function keepWatching(
+  start: (onError: () => void) => Promise<Location.LocationSubscription>,
+): Promise<Unwatch> {
+  let watch: Location.LocationSubscription | undefined;
+  let timer: ReturnType<typeof setTimeout> | undefined;
+  let isWanted = true;
+  async function begin() {
+    watch?.remove();
+    watch = await start(beginSoon);
+    if (!isWanted) watch.remove();
+  }
+  function beginSoon() {
+    clearTimeout(timer);
+    if (isWanted) timer = setTimeout(() => begin().catch(beginSoon), REVIVE_AFTER_MS);
+  }
+  await begin();
+  return () => {
+    isWanted = false;
+    clearTimeout(timer);
+    watch?.remove();
+  };
+}
+
 /** Fixes for the dot on the map. They stop while the app is not in front. */
 export async function watchPosition(listener: (fix: Fix) => void): Promise<Unwatch> {
   const read = async (location: Location.LocationObject) => {
@@ -38,23 +65,21 @@ export async function watchPosition(listener: (fix: Fix) => void): Promise<Unwat
   };
   const lastKnown = await Location.getLastKnownPositionAsync({ maxAge: 60_000 });
   if (lastKnown) listener(await read(lastKnown));
-  const watch = await Location.watchPositionAsync(
-    { ...EVERY_FIX, mayShowUserSettingsDialog: false },
-    async (location) => {
-      const fix = await read(location);
-      listener(fix);
-      if (Platform.OS === 'android' && fix.t < newestTaskFixMs - STREAMS_APART_MS)
-        standInForTask?.(fix);
-    },
-  );
-  return () => watch.remove();
+  const report = async (location: Location.LocationObject) => {
+    const fix = await read(location);
+    listener(fix);
+    if (Platform.OS === 'android' && fix.t < newestTaskFixMs - STREAMS_APART_MS)
+      standInForTask?.(fix);
+  };
+  const options = { ...EVERY_FIX, mayShowUserSettingsDialog: false };
+  return keepWatching((onError) => Location.watchPositionAsync(options, report, onError));
 }
 
-export async function watchHeading(listener: (headingDeg: number) => void): Promise<Unwatch> {
-  const watch = await Location.watchHeadingAsync(({ trueHeading, magHeading }) =>
-    listener(trueHeading >= 0 ? trueHeading : magHeading),
-  );
-  return () => watch.remove();
+export function watchHeading(listener: (headingDeg: number) => void): Promise<Unwatch> {
+  // Android's true heading falls below zero where the declination is westward.
+  const report = ({ trueHeading, magHeading }: Location.LocationHeadingObject) =>
+    listener(trueHeading === UNKNOWN_HEADING ? magHeading : (trueHeading + 360) % 360);
+  return keepWatching((onError) => Location.watchHeadingAsync(report, onError));
 }
 
 /**

@@ -2,7 +2,7 @@ import { create } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
 import { keyValue } from '@/platform/keyValue';
 
-const loads: Promise<void>[] = [];
+const loaders: (() => Promise<void>)[] = [];
 
 /** A store of small settings that survives a restart. */
 export function createPersistedStore<State extends object>(name: string, initial: State) {
@@ -13,11 +13,15 @@ export function createPersistedStore<State extends object>(name: string, initial
       skipHydration: true,
     }),
   );
-  loads.push(Promise.resolve(store.persist.rehydrate()));
+  const read = () => Promise.resolve(store.persist.rehydrate());
+  let reading = read();
+  // iOS can launch the app for a fix before the first unlock, when nothing can be read yet.
+  const readUnlessLoaded = () => (store.persist.hasHydrated() ? undefined : read());
+  loaders.push(() => (reading = reading.then(readUnlessLoaded)));
   return store;
 }
 
-/** Resolves once every persisted store holds what was saved. */
+/** Resolves once every persisted store holds what was saved, or has failed once more to read it. */
 export async function persistedStoresLoaded(): Promise<void> {
-  await Promise.all(loads);
+  await Promise.all(loaders.map((load) => load()));
 }

@@ -20,4 +20,9 @@ export const useSimulationStore = create<Simulation>(() => ({
 }));
 
 /** How far the clock of the fixes is ahead of the device's. Kept, so a restart cannot turn time back. */
-export const useClockLeadStore = createPersistedStore('clockLead', { leadMs: 0 });
+export const useClockLeadStore = createPersistedStore('clockLead', {
+  /** Added by the app to the date of each fix. */
+  leadMs: 0,
+  /** Already in the date of each fix, where the receiver goes by the satellites. */
+  skewMs: 0,
+});

@@ -6,6 +6,7 @@ import { links } from './fakes/linking';
 import { gps } from './fakes/location';
 import { notifications } from './fakes/notifications';
 import { databaseDisk } from './fakes/sqlite';
+import { dataProtection } from './rig/device';
 import type { PhoneApp } from './rig/driveApp';
 import { setUpPhone } from './rig/phoneRig';
 
@@ -19,15 +20,15 @@ beforeEach(() => {
 });
 afterEach(() => void (Date.now = realNow));
 
-/** Lives through the fixes: time passes, and they come in batches. */
-async function travel(fixes: Fix[], batchSize = 100) {
+/** Lives through the fixes: time passes, and they come in batches, dated `skewMs` off the clock. */
+async function travel(fixes: Fix[], batchSize = 100, skewMs = 0) {
   const shiftMs = Date.now() + 1000 - fixes[0].t;
   for (let first = 0; first < fixes.length; first += batchSize) {
     const batch = fixes
       .slice(first, first + batchSize)
       .map((fix) => ({ ...fix, t: fix.t + shiftMs }));
     skippedMs += Math.max(0, batch.at(-1).t - Date.now());
-    await gps.deliver(batch);
+    await gps.deliver(batch.map((fix) => ({ ...fix, t: fix.t + skewMs })));
   }
 }
 const north = (fromM: number, toM: number) => walk([offset(0, fromM), offset(0, toM)]);
@@ -136,7 +137,60 @@ test('the dot has a height above sea level, and a heading before true north is k
   gps.turnTo(120, -1);
   expect(position()).toMatchObject({ fix: { ele: expect.closeTo(1035, 1) }, headingDeg: 120 });
   expect(gps.device).toMatchObject({ prompts: 0, task: null });
+
+  // Android adds the declination without bringing the sum back above zero.
+  skippedMs += 1000;
+  gps.turnTo(5, Platform.OS === 'android' ? -9 : 351);
+  expect(position().headingDeg).toBe(351);
 });
+
+test('the dot and the compass come back after the system has ended their watches', async () => {
+  const app = await rig.launch();
+  const position = () => require('@/stores/positionStore').usePositionStore.getState();
+  const watching = () => app.waitFor(() => expect(gps.device.process.headingWatchers.size).toBe(1));
+  await watching();
+  gps.failWatches();
+  await watching();
+  await travel(stand(offset(0, 0, 35), 0));
+  gps.turnTo(120);
+  expect(position()).toMatchObject({ fix: { ele: expect.closeTo(1035, 1) }, headingDeg: 120 });
+});
+
+test('a launch before the first unlock costs neither the account nor the recording', async () => {
+  await start(await rig.launchSignedIn());
+  await travel(north(0, 200));
+  await rig.kill();
+
+  dataProtection.isLocked = true;
+  const app = await rig.launch();
+  await app.see('Your data could not be opened');
+  dataProtection.isLocked = false;
+  await travel(north(200, 400));
+  await app.tap('Try again');
+  await app.see(/^40\d m in \d+ min is safe/);
+  expect(require('@/stores/accountStore').useAccountStore.getState().user.plan).toBe('premium');
+});
+
+test.each([
+  ['fast', 'before', -3_600_000],
+  ['slow', 'before', 3_600_000],
+  ['fast', 'after', -3_600_000],
+])(
+  'a phone whose clock is an hour %s, with its first fix %s Start, records fixes dated by the satellites',
+  async (_clock, firstFix, skewMs) => {
+    let app = await rig.launchSignedIn();
+    await app.waitFor(() => expect(gps.device.process.headingWatchers.size).toBe(1));
+    if (firstFix === 'after') await start(app);
+    await travel(stand(offset(0, 0), 6), 1, skewMs);
+    if (firstFix === 'before') await start(app);
+    await travel(north(0, 240), 100, skewMs);
+    await rig.launchHeadless();
+    await travel(north(240, 480), 4, skewMs);
+
+    app = await rig.launch();
+    await app.see(/^48\d m in [78] min is safe/);
+  },
+);
 
 test('a recording outlives a kill while recording, while paused and with the save sheet open', async () => {
   let app = await rig.launchSignedIn();
@@ -185,6 +239,32 @@ test('a recording found the next day ends where it was last heard of', async () 
   expect(
     await require('@/services/database/database').database.all('SELECT * FROM recording'),
   ).toEqual([]);
+});
+
+test.each([
+  ['a quarter of an hour', 0, 0],
+  ['a night', 12 * 3_600_000, 1],
+])('fixes that the system held back for %s are recorded', async (_wait, offMs, gaps) => {
+  await start(await rig.launchSignedIn());
+  await travel(north(0, 120));
+  await rig.kill();
+  const fixes = north(120, 1320);
+  const heldBack = fixes.map((fix) => ({ ...fix, t: fix.t - fixes[0].t + Date.now() + 1000 }));
+  skippedMs += heldBack.at(-1).t - Date.now() + offMs;
+  await rig.launchHeadless();
+  // One job after the other, each with its own few fixes.
+  await gps.deliver(heldBack.slice(0, 4));
+  await gps.deliver(heldBack.slice(4));
+  await travel(offMs ? north(9000, 9120) : north(1320, 1440), 4);
+
+  const app = await rig.launch();
+  await app.tap('Finish and save');
+  await app.tap('Save');
+  await app.see(/^Elevation profile/);
+  const track = await savedTrack();
+  expect(track.distanceM).toBeCloseTo(1440, -1);
+  expect(track.segmentStarts).toHaveLength(gaps);
+  expect(track.elapsedS).toBeLessThan(1300);
 });
 
 test('a clock set back, with the app running or dead, costs neither distance nor time', async () => {
@@ -289,4 +369,18 @@ test('each obstacle to location gets its own message, and the prompt is explaine
   await app.see(/only while in use: background recording will stop/);
   await app.tap('Allow always');
   await app.seeNo(/only while in use/);
+});
+
+test('"Allow always" opens the settings where the system no longer prompts', async () => {
+  Object.assign(gps.device, { permission: 'whileInUse', promptAnswer: 'whileInUse' });
+  let app = await rig.launchSignedIn();
+  await start(app);
+  await app.tap('Allow always');
+  await app.waitFor(() => expect(gps.device.prompts).toBe(1));
+
+  app = await rig.launch();
+  await app.tap('Resume recording');
+  expect(links.settingsOpened).toBe(0);
+  await app.tap('Allow always');
+  await app.waitFor(() => expect(links.settingsOpened).toBe(1));
 });

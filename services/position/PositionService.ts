@@ -1,4 +1,5 @@
 import PQueue from 'p-queue';
+import { MAX_ACCURACY_M } from '@/config/limits';
 import { isRealFix } from '@/core/track/fixes';
 import { watchInFront } from '@/platform/lifecycle';
 import { watchHeading, watchPosition } from '@/platform/location';
@@ -7,6 +8,7 @@ import { usePositionStore } from '@/stores/positionStore';
 import { useClockLeadStore, useSimulationStore } from '@/stores/simulationStore';
 import type { Fix } from '@/types/geo';
 import type { LocationAccess, Unwatch } from '@/types/location';
+import { followReceiverClock } from './gpsClock';
 
 /** Android's compass can report every 50 ms. */
 const HEADING_INTERVAL_MS = 200;
@@ -30,6 +32,12 @@ export function admitDeviceFixes(fixes: Fix[]): Fix[] {
   return fixes.filter(isRealFix).map((fix) => ({ ...fix, t: fix.t + leadMs }));
 }
 
+function showWatchedFix(fix: Fix): void {
+  // Only the watch is prompt enough to tell the time by, and coarse fixes may go by another clock.
+  if (fix.acc <= MAX_ACCURACY_M) followReceiverClock(fix.t);
+  admitDeviceFixes([fix]).forEach(showFix);
+}
+
 function showHeading(headingDeg: number): void {
   if (useSimulationStore.getState().isOn) return;
   if (Math.abs(Date.now() - headingAtMs) < HEADING_INTERVAL_MS) return;
@@ -49,7 +57,7 @@ async function applyWatches(): Promise<void> {
     watches.forEach((unwatch) => unwatch());
     watches = [];
   } else if (watches.length === 0) {
-    watches.push(await watchPosition((fix) => admitDeviceFixes([fix]).forEach(showFix)));
+    watches.push(await watchPosition(showWatchedFix));
     watches.push(await watchHeading(showHeading));
   }
 }

@@ -18,6 +18,7 @@ import { holdTracking, releaseTracking } from '@/services/position/TrackingServi
 import { useRecordingStore } from '@/stores/recordingStore';
 import { useSettingsStore } from '@/stores/settingsStore';
 import { useSimulationStore } from '@/stores/simulationStore';
+import type { Fix } from '@/types/geo';
 import type { RecordingState, TrackPoint } from '@/types/recording';
 import { messageOf } from '@/utils/errors';
 import { eraseRecording, Recording } from './Recording';
@@ -31,6 +32,8 @@ const jobs = new PQueue({ concurrency: 1 });
 let recording: Recording | null | undefined;
 /** Absent in a process that the system started for the background task alone. */
 let liveTrack: LiveTrack | undefined;
+/** The recording was reopened long after its last fix, and no recent one has come yet. */
+let isCatchingUp = false;
 
 function publish(): void {
   if (!recording || !liveTrack) return useRecordingStore.setState({ recording: null });
@@ -57,17 +60,32 @@ async function open(): Promise<Recording | null> {
   recording = await Recording.reopen(database);
   const status = recording?.status;
   if (!status || status.state === 'stopped') await releaseTracking('recording');
-  if (
-    recording &&
-    status?.state === 'recording' &&
-    gpsNowMs() - status.heardAtMs > BRIDGED_DEATH_MS
-  ) {
-    recording.enter('paused', status.heardAtMs);
-    // With nobody there to ask, the rest of the outing matters more.
-    if (!isInFront()) recording.enter('recording', gpsNowMs());
-    await keep(recording, []);
-  }
+  isCatchingUp = recording !== null && isLongUnheard(recording, gpsNowMs());
   return recording;
+}
+
+function isLongUnheard({ status }: Recording, atMs: number): boolean {
+  return status.state === 'recording' && atMs - status.heardAtMs > BRIDGED_DEATH_MS;
+}
+
+/** Makes a pause of a long silence that ends at `atMs`. Returns the points that have become final. */
+function pauseOverDeath(current: Recording, atMs: number): TrackPoint[] {
+  if (!isLongUnheard(current, atMs)) return [];
+  const points = current.enter('paused', current.status.heardAtMs);
+  // With nobody there to ask, the rest of the outing matters more.
+  if (!isInFront()) current.enter('recording', atMs);
+  return points;
+}
+
+/** Android keeps undelivered fixes through a death, so the silence is measured between fixes. */
+function catchUp(current: Recording, fixes: Fix[]): TrackPoint[] {
+  const nowMs = gpsNowMs();
+  const points = fixes.flatMap((fix) => [
+    ...pauseOverDeath(current, Math.min(fix.t, nowMs)),
+    ...current.addFixes([fix]),
+  ]);
+  isCatchingUp = isLongUnheard(current, nowMs);
+  return points;
 }
 
 /** Resolves once the fixes are on disk. It needs no screen, account or network. */
@@ -77,7 +95,7 @@ export const recordFixes = gathering(jobs, async (delivered) => {
   if (useSimulationStore.getState().isOn) current.markSimulated();
   const { fixes, setBackMs } = current.redate(delivered, gpsNowMs());
   advanceGpsClock(setBackMs);
-  await keep(current, current.addFixes(fixes));
+  await keep(current, isCatchingUp ? catchUp(current, fixes) : current.addFixes(fixes));
 });
 
 /** The task runs on through a pause, as Android would not start it again from the background. */
@@ -172,6 +190,8 @@ export function retryRecordingWrite(): Promise<void> {
 async function restore(): Promise<void> {
   const current = await open();
   if (current) {
+    if (isCatchingUp) await keep(current, pauseOverDeath(current, gpsNowMs()));
+    isCatchingUp = false;
     const track = new LiveTrack();
     await runPaced(eachBatch(await current.readPoints(), (points) => track.add(points)));
     liveTrack = track;

@@ -4,8 +4,8 @@ import { systemListeners } from '../rig/listeners';
 const state = deviceState('appState', () => ({ current: 'active' }));
 const listeners = systemListeners<(state: string) => void>('appState');
 
-/** 'background' is also what a locked screen gives. */
-export function setAppState(next: 'active' | 'background') {
+/** 'background' is also what a locked screen gives, and 'inactive' a prompt on iOS. */
+export function setAppState(next: 'active' | 'inactive' | 'background') {
   state.current = next;
   listeners.all().forEach((listener) => listener(next));
 }

@@ -1,4 +1,4 @@
-import { currentProcess, deviceState, nativeCall } from '../rig/device';
+import { currentProcess, dataProtection, deviceState, nativeCall } from '../rig/device';
 
 const ANDROID_CAP_CHARS = 6 * 1024 * 1024;
 const process = currentProcess();
@@ -6,7 +6,11 @@ const process = currentProcess();
 export const storage = deviceState('asyncStorage', () => ({ items: new Map<string, string>() }));
 
 export default {
-  getItem: (key: string) => nativeCall(process, () => storage.items.get(key) ?? null),
+  getItem: (key: string) =>
+    nativeCall(process, () => {
+      if (dataProtection.isLocked) throw new Error('Failed to read storage file.');
+      return storage.items.get(key) ?? null;
+    }),
   removeItem: (key: string) => nativeCall(process, () => void storage.items.delete(key)),
   setItem: (key: string, value: string) =>
     nativeCall(process, () => {

@@ -2,7 +2,7 @@
 import { Platform } from 'react-native';
 import type { Fix } from '@/types/geo';
 import { currentProcess, deviceState } from '../rig/device';
-import appState from './appState';
+import appState, { setAppState } from './appState';
 
 type Permission = 'unasked' | 'denied' | 'approximate' | 'whileInUse' | 'always';
 
@@ -11,6 +11,8 @@ const freshDevice = () => ({
   /** What the user picks in the system's prompt. */
   promptAnswer: 'whileInUse' as Permission,
   prompts: 0,
+  /** iOS offers "always" once in the life of an installation, and not after "Allow once". */
+  canOfferAlways: true,
   isSwitchedOn: true,
   /** The options of the registered task. A registration outlives the process. */
   task: null as { name: string; options: any } | null,
@@ -24,6 +26,8 @@ const device = deviceState('location', freshDevice);
 const process = {
   life: currentProcess(),
   newestTaskFixMs: 0,
+  hasAskedForAlways: false,
+  errorHandlers: new Map<unknown, ((reason: string) => void) | undefined>(),
   tasks: new Map<string, (body: unknown) => Promise<void>>(),
   positionWatchers: new Set<(location: unknown) => unknown>(),
   headingWatchers: new Set<(heading: unknown) => void>(),
@@ -79,6 +83,15 @@ export const gps = {
     for (const watcher of device.process?.positionWatchers ?? []) await watcher(newest);
   },
   loseSignal: () => runTask({ data: null, error: { code: 0, message: 'kCLErrorDomain 0' } }),
+  /** iOS ends its watches at any error but a lost signal: location switched off, or a magnet. */
+  failWatches() {
+    if (Platform.OS !== 'ios') return;
+    const { positionWatchers, headingWatchers, errorHandlers } = device.process;
+    const watchers = [...positionWatchers, ...headingWatchers];
+    positionWatchers.clear();
+    headingWatchers.clear();
+    for (const watcher of watchers) errorHandlers.get(watcher)?.('Cannot obtain current location');
+  },
   turnTo(magHeading: number, trueHeading = magHeading) {
     device.process?.headingWatchers.forEach((watcher) => watcher({ magHeading, trueHeading }));
   },
@@ -107,7 +120,12 @@ export async function getForegroundPermissionsAsync() {
 }
 
 export async function getBackgroundPermissionsAsync() {
-  return { granted: device.permission === 'always', canAskAgain: device.permission !== 'denied' };
+  // On iOS the library knows only whether it has asked in this process.
+  const isRefused = Platform.OS === 'ios' ? process.hasAskedForAlways : !device.canOfferAlways;
+  return {
+    granted: device.permission === 'always',
+    canAskAgain: device.permission !== 'denied' && !isRefused,
+  };
 }
 
 export async function requestForegroundPermissionsAsync() {
@@ -119,21 +137,28 @@ export async function requestForegroundPermissionsAsync() {
 }
 
 export async function requestBackgroundPermissionsAsync() {
-  device.prompts++;
-  device.permission = device.promptAnswer;
+  process.hasAskedForAlways = true;
+  if (device.canOfferAlways) {
+    device.prompts++;
+    setAppState(Platform.OS === 'ios' ? 'inactive' : 'background');
+    Object.assign(device, { permission: device.promptAnswer, canOfferAlways: false });
+    setAppState('active');
+  }
   return getBackgroundPermissionsAsync();
 }
 
-function subscribe<T>(watchers: Set<T>, watcher: T) {
+function subscribe<T>(watchers: Set<T>, watcher: T, onError?: (reason: string) => void) {
   if (!isGranted()) throw new Error('Not authorized to use location services');
   device.process = process;
   watchers.add(watcher);
+  process.errorHandlers.set(watcher, onError);
   return { remove: () => void watchers.delete(watcher) };
 }
 
-export const watchPositionAsync = async (_options, watcher) =>
-  subscribe(process.positionWatchers, watcher);
-export const watchHeadingAsync = async (watcher) => subscribe(process.headingWatchers, watcher);
+export const watchPositionAsync = async (_options, watcher, onError) =>
+  subscribe(process.positionWatchers, watcher, onError);
+export const watchHeadingAsync = async (watcher, onError) =>
+  subscribe(process.headingWatchers, watcher, onError);
 
 export const hasStartedLocationUpdatesAsync = async (name: string) => device.task?.name === name;
 

@@ -1,7 +1,14 @@
 // expo-sqlite's native module, on real SQLite in the device's folder.
 import { mkdirSync } from 'node:fs';
 import { dirname, join } from 'node:path';
-import { currentProcess, deviceFolder, deviceState, nativeCall, node } from '../rig/device';
+import {
+  currentProcess,
+  dataProtection,
+  deviceFolder,
+  deviceState,
+  nativeCall,
+  node,
+} from '../rig/device';
 
 const Sqlite = node.require('better-sqlite3');
 const process = currentProcess();
@@ -15,6 +22,7 @@ class NativeDatabase {
 
   initAsync = () =>
     nativeCall(process, () => {
+      if (dataProtection.isLocked) throw new Error('Could not open database');
       this.connection = new Sqlite(this.path);
       // Closing rolls back an open transaction, as the death of a process does.
       process.onKill.push(() => this.connection.close());

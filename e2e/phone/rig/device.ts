@@ -26,6 +26,9 @@ export function deviceState<T extends object>(name: string, fresh: () => T): T {
   return shared.states.get(name).value;
 }
 
+/** An iPhone that has restarted can launch the app for a fix, but shows it no file until unlocked. */
+export const dataProtection = deviceState('dataProtection', () => ({ isLocked: false }));
+
 /** The app's container: a real folder that is deleted after each test. */
 export function deviceFolder(): string {
   return (shared.folder ??= mkdtempSync(join(tmpdir(), 'phone-')));

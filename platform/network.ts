@@ -1,5 +1,4 @@
 import NetInfo from '@react-native-community/netinfo';
-import { SERVER_URL } from './serverAddress';
 
 export interface Connection {
   isOnline: boolean;
@@ -8,12 +7,9 @@ export interface Connection {
 }
 
 export function watchConnection(listener: (connection: Connection) => void): () => void {
-  // Left alone, iOS probes a Google address.
-  NetInfo.configure({
-    reachabilityUrl: `${SERVER_URL}/health`,
-    reachabilityTest: async (response) => response.ok,
-  });
-  // The probe's verdict is not used: map providers may answer while our server is down.
+  // Left alone, iOS probes a Google address, every 5 s on a weak signal and all through a recording.
+  // No one address tells whether a map provider can be reached, so only the link is looked at.
+  NetInfo.configure({ reachabilityShouldRun: () => false });
   return NetInfo.addEventListener((state) =>
     listener({
       isOnline: state.isConnected !== false,

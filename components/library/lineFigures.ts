@@ -21,6 +21,10 @@ function secondsBetween(
   return seconds > 0 ? seconds : null;
 }
 
+function elapsedSOf({ elapsedS, startedAt, endedAt, samples }: Track): number {
+  return elapsedS ?? secondsBetween(startedAt, endedAt ?? samples.at(-1)?.t) ?? 0;
+}
+
 function durationOf(record: Route | Track): Figure {
   if ('source' in record) {
     return {
@@ -28,11 +32,7 @@ function durationOf(record: Route | Track): Figure {
       value: durationText(plannedDurationS(record, record.activity)),
     };
   }
-  const endedAt = record.endedAt ?? record.samples.at(-1)?.t;
-  return {
-    label: 'Duration',
-    value: durationText(record.elapsedS ?? secondsBetween(record.startedAt, endedAt) ?? 0),
-  };
+  return { label: 'Duration', value: durationText(elapsedSOf(record)) };
 }
 
 /** A line without heights has an unknown climb, not a climb of 0. */
@@ -57,13 +57,12 @@ function timeFigures(record: Route | Track, units: Units): Figure[] {
     ];
   }
   const { startedAt, movingTimeS, distanceM } = record;
+  const elapsedS = elapsedSOf(record);
   return [
     { label: 'Started', value: clockText(startedAt) },
     { label: 'Moving time', value: durationText(movingTimeS) },
-    {
-      label: 'Average moving speed',
-      value: speedText(movingTimeS > 0 ? distanceM / movingTimeS : null, units),
-    },
+    // Not over the moving time, which leaves out the slow climbs that the distance includes.
+    { label: 'Average speed', value: speedText(elapsedS > 0 ? distanceM / elapsedS : null, units) },
   ];
 }
 

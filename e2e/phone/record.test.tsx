@@ -219,6 +219,31 @@ test('a recording outlives a kill while recording, while paused and with the sav
   await savedTrack();
 });
 
+test('resuming a recording after a kill leaves the guidance in front', async () => {
+  let app = await rig.launchSignedIn();
+  await start(app);
+  await travel(north(0, 100));
+  const id = crypto.randomUUID();
+  await require('@/services/library/LibraryService').saveRecord('route', {
+    id,
+    name: 'Valley',
+    activity: 'hike',
+    source: 'drawn',
+    points: [offset(0, 0), offset(0, 1000)],
+    segmentStarts: [],
+    createdAt: new Date().toISOString(),
+  });
+
+  app = await rig.launch();
+  await app.see('Unfinished recording');
+  const { navigationRef, openScreen } = require('@/services/navigation');
+  openScreen('Follow', { kind: 'route', id });
+  await app.waitFor(() => expect(navigationRef.getCurrentRoute().name).toBe('Follow'));
+  await app.tap('Resume recording');
+  await travel(north(100, 200));
+  expect(navigationRef.getCurrentRoute().name).toBe('Follow');
+});
+
 test('a recording found the next day ends where it was last heard of', async () => {
   let app = await rig.launchSignedIn();
   await start(app);

@@ -9,7 +9,7 @@ import { beforeTabHandover } from '@/platform/singleTab';
 import { requireFeature } from '@/services/account/GateService';
 import { database } from '@/services/database/database';
 import { saveRecords } from '@/services/library/LibraryService';
-import { openScreen } from '@/services/navigation';
+import { navigationRef, openScreen } from '@/services/navigation';
 import { runPaced } from '@/services/pacing';
 import { gathering } from '@/services/position/gathering';
 import { advanceGpsClock, gpsNowMs } from '@/services/position/gpsClock';
@@ -204,7 +204,8 @@ async function offerUnfinished(): Promise<void> {
   const unfinished = useRecordingStore.getState().recording;
   const answer = unfinished && (await askAboutUnfinished(unfinished));
   if (!answer) return;
-  openScreen('Tabs', { screen: 'Record' });
+  const isGuiding = navigationRef.isReady() && navigationRef.getCurrentRoute()?.name === 'Follow';
+  if (answer === 'save' || !isGuiding) openScreen('Tabs', { screen: 'Record' });
   await (answer === 'resume' ? resumeRecording() : stopRecording());
 }
 

@@ -9,6 +9,7 @@ import { letScreenDraw, runPaced } from '@/services/pacing';
 import { queueGpxUpload } from '@/services/sync/FileUploadService';
 import { ask, confirm, notifyFailure } from '@/stores/feedbackStore';
 import { useImportStore } from '@/stores/importStore';
+import { useSettingsStore } from '@/stores/settingsStore';
 import type { IncomingFile } from '@/types/files';
 import type { KindAndDraft } from '@/types/library';
 import { countText } from '@/utils/display';
@@ -63,28 +64,29 @@ async function importFile(file: IncomingFile): Promise<Partial<ImportOutcome>> {
   const plan = planImport(content, file.name, {
     routes: await listSummaries('route'),
     markers: content.waypoints.length > 0 ? await listSummaries('marker') : [],
+    units: useSettingsStore.getState().units,
     createdAt: new Date().toISOString(),
     newId,
   });
-  const { route, markers, omissions } = plan;
+  const { route, markers, remarks } = plan;
 
   const answer = await askAboutTwin(plan);
   if (answer === 'open') return { routeId: plan.twin?.id };
   if (answer === null || !(await confirmManyMarkers(plan))) return {};
-  if (!route && markers.length === 0) return { remarks: omissions };
+  if (!route && markers.length === 0) return { remarks };
 
   showProgress(file.name, null);
   await letScreenDraw();
   const drafts: KindAndDraft[] = markers.map((record) => ({ kind: 'marker', record }));
   await saveRecords(route ? [{ kind: 'route', record: route }, ...drafts] : drafts);
   await queueGpxUpload(gpxFileName(route?.name ?? 'Waypoints'), bytes).catch((error) =>
-    omissions.push(`The original file was not kept for your account. ${messageOf(error)}`),
+    remarks.push(`The original file was not kept for your account. ${messageOf(error)}`),
   );
   return {
     routeId: route?.id,
     routeCount: route ? 1 : 0,
     markerCount: markers.length,
-    remarks: omissions,
+    remarks,
   };
 }
 

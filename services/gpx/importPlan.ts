@@ -1,24 +1,26 @@
-import { PRESET_COLORS } from '@/config/choices';
-import { measureLine } from '@/core/geo/line';
+import { PRESET_COLORS, type Units } from '@/config/choices';
+import { findJumps } from '@/core/geo/jumps';
+import { measureLine, type LineMeasures } from '@/core/geo/line';
 import type { GpxContent } from '@/core/gpx/content';
 import { importedName } from '@/core/gpx/fileNames';
 import type { LatLon } from '@/types/geo';
 import type { Draft, RouteSummary } from '@/types/library';
 import type { Marker } from '@/types/records';
-import { countText } from '@/utils/display';
+import { countText, distanceText } from '@/utils/display';
 
 export interface ImportPlan {
   route: Draft<'route'> | null;
   /** A saved route of the same name and length. */
   twin: RouteSummary | undefined;
   markers: Draft<'marker'>[];
-  /** One sentence for each kind of thing that is left out. */
-  omissions: string[];
+  /** One sentence for each kind of thing that is left out, or that makes the distance doubtful. */
+  remarks: string[];
 }
 
 interface Surroundings {
   routes: RouteSummary[];
   markers: Marker[];
+  units: Units;
   createdAt: string;
   newId: () => string;
 }
@@ -39,6 +41,16 @@ function omissionsOf(content: GpxContent, knownMarkers: number): string[] {
     .map(([count, noun, reason]) => `Skipped ${countText(count, noun)}: ${reason}.`);
 }
 
+/** A line is measured as it is written, so the user is told where that may mislead. */
+function doubtsAbout({ distanceAtM, distanceM }: LineMeasures, units: Units): string[] {
+  const { count, lengthM } = findJumps(distanceAtM);
+  if (count === 0) return [];
+  const share = `${distanceText(lengthM, units)} of its ${distanceText(distanceM, units)}`;
+  return [
+    `${share} are in ${countText(count, 'straight jump')}, which may be stray GPS points or a ride.`,
+  ];
+}
+
 /** The records that a file adds to the library as it stands. */
 export function planImport(
   content: GpxContent,
@@ -53,9 +65,10 @@ export function planImport(
     .map((waypoint) => ({ ...waypoint, id: newId(), color: PRESET_COLORS.red, createdAt }));
   const omissions = omissionsOf(content, content.waypoints.length - markers.length);
   const { line } = content;
-  if (!line) return { route: null, twin: undefined, markers, omissions };
+  if (!line) return { route: null, twin: undefined, markers, remarks: omissions };
 
-  const { distanceM, ascentM, descentM } = measureLine(line);
+  const measures = measureLine(line);
+  const { distanceM, ascentM, descentM } = measures;
   const name = importedName(line, fileName);
   const activity = line.activity ?? 'hike';
   return {
@@ -72,6 +85,6 @@ export function planImport(
     },
     twin: library.routes.find((route) => route.name === name && route.distanceM === distanceM),
     markers,
-    omissions,
+    remarks: [...omissions, ...doubtsAbout(measures, library.units)],
   };
 }

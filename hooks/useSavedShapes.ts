@@ -37,11 +37,7 @@ function areasOf({ kind, id, line, color = colors.blue }: SavedShape): MapArea[]
   return kind === 'polygon' ? [{ id, vertices: line.points, color, onPress }] : [];
 }
 
-/** The saved routes, tracks and polygons in view. Each opens on a tap. */
-export function useSavedShapes(viewport: MapViewport | null): {
-  lines: MapLine[];
-  areas: MapArea[];
-} {
+function useShapesIn(viewport: MapViewport | null): SavedShape[] {
   const revision = useLibraryStore(
     ({ revisions }) => revisions.route + revisions.track + revisions.polygon,
   );
@@ -63,6 +59,28 @@ export function useSavedShapes(viewport: MapViewport | null): {
     };
   }, [cache, viewport, revision, isFocused]);
 
+  return shapes;
+}
+
+/** The other routes and tracks in view, to plan beside. Grey, and a tap goes through them. */
+export function useBackgroundLines(viewport: MapViewport | null, exceptId?: string): MapLine[] {
+  const shapes = useShapesIn(viewport);
+  return useMemo(
+    () =>
+      shapes
+        .filter(({ id }) => id !== exceptId)
+        .flatMap(linesOf)
+        .map((line) => ({ ...line, color: colors.grey, onPress: undefined })),
+    [shapes, exceptId],
+  );
+}
+
+/** The saved routes, tracks and polygons in view. Each opens on a tap. */
+export function useSavedShapes(viewport: MapViewport | null): {
+  lines: MapLine[];
+  areas: MapArea[];
+} {
+  const shapes = useShapesIn(viewport);
   return useMemo(
     () => ({ lines: shapes.flatMap(linesOf), areas: shapes.flatMap(areasOf) }),
     [shapes],

@@ -12,7 +12,8 @@ interface SampleIslandHintProps {
 /** Tells a newcomer where they are and how to begin, until their first route is saved. */
 export function SampleIslandHint({ center }: SampleIslandHintProps) {
   const [isDismissed, setIsDismissed] = useState(false);
-  const hasNoRoute = useSummaries('route').data?.length === 0;
+  const { data: routes, isLoading } = useSummaries('route');
+  const hasNoRoute = !isLoading && routes.length === 0;
   if (isDismissed || !hasNoRoute || !contains(SAMPLE_ISLAND.bounds, center)) return null;
   return (
     <Strip

@@ -1,10 +1,13 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button, ButtonRow, grow } from '@/components/ui/Button';
+import { useUnmappedLength } from '@/hooks/useUnmappedLength';
 import { openPaidScreen } from '@/services/account/GateService';
+import { showFollowing } from '@/services/following/FollowService';
 import { deliverGpx, type Delivery } from '@/services/gpx/GpxExportService';
 import { deleteWithUndo } from '@/services/library/DeletionService';
 import { closeScreen, openScreen } from '@/services/navigation';
+import { useFollowStore } from '@/stores/followStore';
 import { colors } from '@/style/theme';
 import type { LineKind, Route, Track } from '@/types/records';
 import { ActionTile } from './ActionTile';
@@ -20,6 +23,8 @@ export function LineActions({ kind, record }: LineActionsProps) {
   // One at a time, since Android refuses a second share sheet while one is open.
   const [delivering, setDelivering] = useState<Delivery | null>(null);
   const [isRenaming, setIsRenaming] = useState(false);
+  const hasMap = useUnmappedLength(record) === 0 && record.distanceM > 0;
+  const isFollowed = useFollowStore(({ following }) => following?.session.routeId === id);
 
   async function deliver(delivery: Delivery) {
     setDelivering(delivery);
@@ -56,19 +61,31 @@ export function LineActions({ kind, record }: LineActionsProps) {
       </View>
       <ButtonRow>
         <Button
-          label="Download map"
-          accessibilityLabel={`Download map along this ${kind}`}
+          label={hasMap ? 'Downloaded' : 'Download map'}
+          accessibilityLabel={
+            hasMap ? 'Map downloaded. Download another' : `Download map along this ${kind}`
+          }
           variant="secondary"
-          icon="download-for-offline"
+          icon={hasMap ? 'offline-pin' : 'download-for-offline'}
           style={grow}
           onPress={() => openPaidScreen('offline', () => openScreen('RegionEditor', { kind, id }))}
         />
-        <Button
-          label="Follow"
-          icon="navigation"
-          style={grow}
-          onPress={() => openPaidScreen('follow', () => openScreen('Follow', { kind, id }))}
-        />
+        {isFollowed ? (
+          <Button
+            label="Guidance"
+            accessibilityLabel="Show guidance"
+            icon="navigation"
+            style={grow}
+            onPress={showFollowing}
+          />
+        ) : (
+          <Button
+            label="Follow"
+            icon="navigation"
+            style={grow}
+            onPress={() => openPaidScreen('follow', () => openScreen('Follow', { kind, id }))}
+          />
+        )}
       </ButtonRow>
       {isRenaming && (
         <RenameDialog kind={kind} record={record} onClose={() => setIsRenaming(false)} />

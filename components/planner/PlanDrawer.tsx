@@ -5,6 +5,7 @@ import { ActivityPicker } from '@/components/ui/ActivityPicker';
 import { Button, ButtonRow, grow } from '@/components/ui/Button';
 import { FigureRow } from '@/components/ui/FigureRow';
 import { IconButton } from '@/components/ui/IconButton';
+import { Pinned } from '@/components/ui/Text';
 import { plannedDurationS } from '@/core/follow/duration';
 import { useIsShort } from '@/hooks/useIsShort';
 import { useIsWide } from '@/hooks/useIsWide';
@@ -104,15 +105,17 @@ export function PlanDrawer({ title, editor, shortcuts, onScrub, onSave }: PlanDr
       <FigureRow
         figures={[
           { label: 'Distance', value: distanceText(layout.distanceM, units) },
-          { label: 'Ascent', value: climbText(layout.ascentM) },
-          { label: 'Descent', value: climbText(layout.descentM) },
           {
-            label: 'Time',
+            label: 'Est. duration',
             value: isEmpty ? UNKNOWN : durationText(plannedDurationS(layout, plan.activity)),
           },
+          { label: 'Ascent', value: climbText(layout.ascentM) },
+          { label: 'Descent', value: climbText(layout.descentM) },
         ]}
       />
-      <PlanNotices editor={editor} />
+      <Pinned>
+        <PlanNotices editor={editor} />
+      </Pinned>
       {!isShort && profile}
     </Drawer>
   );

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { MapButton } from '@/components/map/MapButton';
 import { MapStage } from '@/components/map/MapStage';
@@ -10,6 +10,7 @@ import { useBackAction } from '@/hooks/useBackAction';
 import { useDraftGuard } from '@/hooks/useDraftGuard';
 import { useMarkerPins } from '@/hooks/useMarkerPins';
 import { useRouteEditor, type RouteEditor } from '@/hooks/useRouteEditor';
+import { useBackgroundLines } from '@/hooks/useSavedShapes';
 import { useShortcuts } from '@/hooks/useShortcuts';
 import { closeScreen } from '@/services/navigation';
 import type { RouteEditing } from '@/services/planning/RouteEditingService';
@@ -57,7 +58,9 @@ export function RouteEditorView({ editing, onSaved }: RouteEditorViewProps) {
     selected !== null ? () => editor.select(null) : isStroking ? editor.toggleStroking : undefined,
   );
 
-  const { lines, pins } = usePlanShapes(editor, viewport);
+  const { lines: legs, pins } = usePlanShapes(editor, viewport);
+  const others = useBackgroundLines(viewport, editing.original?.id);
+  const lines = useMemo(() => [...others, ...legs], [others, legs]);
   const markers = useMarkerPins(viewport, { onMarker: editor.add });
   const cursor: MapPin[] =
     scrubbed?.position && scrubbed.on === layout

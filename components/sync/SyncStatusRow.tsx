@@ -20,7 +20,7 @@ const signIn = {
 };
 
 const LOOKS: Record<SyncPhase, Look> = {
-  guest: { icon: 'cloud-off', color: colors.textMuted },
+  guest: { icon: 'cloud-off', color: colors.textMuted, action: signIn },
   signIn: { icon: 'sync-problem', color: colors.orangeInk, action: signIn },
   paywall: {
     icon: 'lock-outline',

@@ -1,5 +1,6 @@
 import { SAMPLE_ISLAND } from '@/config/sampleIsland';
 import { destination, haversineM } from '@/core/geo/sphere';
+import { colors } from '@/style/theme';
 import { setNetwork } from './fakes/network';
 import { databaseDisk } from './fakes/sqlite';
 import type { PhoneApp } from './rig/driveApp';
@@ -83,4 +84,24 @@ test('a searched-for summit is reached along trails, and the draft outlives the 
   await app.tap('End point');
   await app.tap('Delete point');
   await app.see(drawn);
+});
+
+test('the day before is drawn beneath a new route, and takes no taps', async () => {
+  const app = await rig.launchSignedIn([]);
+  await openEditor(app);
+  await app.map.press(carPark);
+  await app.map.press(hut);
+  await app.see(/^Ascent: \d{3} m/);
+  await app.tap('Save route');
+  await app.tap('Save');
+  await app.see('Edit');
+  await app.tap('Back');
+  await app.tap('Search');
+  await app.type('Search places or coordinates', `${hut.lat}, ${hut.lon}`);
+  await app.tap(/^Go to this position/);
+  await app.tap('Close');
+
+  await openEditor(app);
+  const dayBefore = await app.byTestId(/^map-line:/);
+  expect(dayBefore.props).toMatchObject({ strokeColor: colors.grey, tappable: false });
 });

@@ -75,6 +75,7 @@ test('a corridor of the Outdoor layer is downloaded along a planned route, and f
   await context.setOffline(true);
   await app.open('/library');
   await app.tap(/^To the hut/);
+  await app.see(/^Map downloaded/);
   await app.tap('Follow');
   await app.see('Start');
   await app.seeNo('No offline map for this line.');

@@ -3,6 +3,7 @@ import type { LayerTile, TileFiles } from '@/types/layers';
 
 // plugins/withTilesOutOfBackup.js names this folder too. A dot keeps our own files apart from layers.
 const root = new Directory(Paths.document, 'tiles');
+const ballast = () => new File(root, 'ballast.bin');
 
 const fileOf = ({ layerId, z, x, y }: LayerTile) =>
   new File(`${folderUri(layerId)}/${z}/${x}/${y}`);
@@ -50,6 +51,12 @@ export const tileFiles: TileFiles = {
     for (const file of tiles.map(fileOf)) if (file.exists) file.delete();
   },
   freeBytes: async () => Paths.availableDiskSpace,
+  async keepBallast(bytes) {
+    if (!ballast().size) writeWhole(ballast(), new Uint8Array(bytes));
+  },
+  async dropBallast() {
+    if (ballast().exists) ballast().delete();
+  },
 };
 
 /** A phone never clears an app's documents by itself. */

@@ -1,8 +1,9 @@
-import { createStore, delMany, get, setMany } from 'idb-keyval';
+import { createStore, del, delMany, get, set, setMany } from 'idb-keyval';
 import { tileKey } from '@/core/tiles/grid';
 import type { LayerTile, TileFiles } from '@/types/layers';
 
 const images = createStore('outdoor-gps-tiles', 'images');
+const BALLAST_KEY = 'ballast.bin';
 
 const read = async (tile: LayerTile) => (await get<Uint8Array>(tileKey(tile), images)) ?? null;
 
@@ -20,6 +21,13 @@ export const tileFiles: TileFiles = {
     const { quota = Infinity, usage = 0 } = (await navigator.storage.estimate?.()) ?? {};
     return quota - usage;
   },
+  async keepBallast(bytes) {
+    if (await get(BALLAST_KEY, images)) return;
+    // Noise, since browsers compress what they store.
+    const noise = new Uint32Array(bytes / 4).map(() => Math.random() * 2 ** 32);
+    await set(BALLAST_KEY, noise, images);
+  },
+  dropBallast: () => del(BALLAST_KEY, images),
 };
 
 /** Asks the browser not to clear our storage when its disk runs low. */

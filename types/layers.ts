@@ -83,4 +83,7 @@ export interface TileFiles {
   sizeOf(tile: LayerTile): Promise<number>;
   remove(tiles: LayerTile[]): Promise<void>;
   freeBytes(): Promise<number>;
+  /** Takes up this much space with a file that holds nothing, unless it is there already. */
+  keepBallast(bytes: number): Promise<void>;
+  dropBallast(): Promise<void>;
 }

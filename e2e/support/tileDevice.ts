@@ -12,6 +12,7 @@ import { type MapLayer, mapLayerSchema, type TileAddress, type TileFiles } from 
 import type { OfflineRegion, RegionHold } from '@/types/offline';
 
 export const DAY_MS = 86_400_000;
+const PAGE_BYTES = 4096;
 
 export const testLayer = (origin: string, fields: Partial<MapLayer> = {}) =>
   mapLayerSchema.parse({
@@ -42,13 +43,39 @@ export function tileDevice({ layers, cacheMaxBytes, ...options }: DeviceOptions)
     connection,
     images: new Map<string, Uint8Array>(),
     clockOffsetMs: 0,
+    /** Files take and free it. So do the database's writes, at a page for every 40 rows. */
     freeBytes: 20e9,
+    ballastBytes: 0,
     hold: null as RegionHold | null,
     /** Lowered by each statement and file operation. The process dies when it reaches 0. */
     stepsToLive: Infinity,
     launch,
   };
   let running = { isAlive: false };
+
+  const changeCount = connection.prepare('SELECT total_changes()').pluck();
+  function onDisk(source: string, method: 'run' | 'all', params: unknown[]): any {
+    const statement = connection.prepare(source);
+    if (statement.readonly) return statement[method](params);
+    return connection.transaction(() => {
+      const before = changeCount.get() as number;
+      const result = statement[method](params);
+      const bytes = Math.ceil(((changeCount.get() as number) - before) / 40) * PAGE_BYTES;
+      if (bytes > Math.max(0, device.freeBytes)) throw new Error('database or disk is full');
+      device.freeBytes -= bytes;
+      return result;
+    })();
+  }
+  function setImage(key: string, image?: Uint8Array) {
+    const sizeOf = (file?: Uint8Array) => Math.ceil((file?.length ?? 0) / PAGE_BYTES) * PAGE_BYTES;
+    device.freeBytes += sizeOf(device.images.get(key)) - sizeOf(image);
+    if (image) device.images.set(key, image);
+    else device.images.delete(key);
+  }
+  function setBallast(bytes: number) {
+    device.freeBytes += device.ballastBytes - bytes;
+    device.ballastBytes = bytes;
+  }
 
   async function launch() {
     running.isAlive = false;
@@ -62,19 +89,21 @@ export function tileDevice({ layers, cacheMaxBytes, ...options }: DeviceOptions)
 
     const database = new QueuedDatabase(async () => ({
       exec: (source) => step(() => void connection.exec(source)),
-      run: (source, params = []) => step(() => connection.prepare(source).run(params)),
-      all: (source, params = []) => step(() => connection.prepare(source).all(params)),
+      run: (source, params = []) => step(() => onDisk(source, 'run', params)),
+      all: (source, params = []) => step(() => onDisk(source, 'all', params)),
     }));
     const files: TileFiles = {
       async write(entries) {
         for (const { tile, image } of entries) {
           if (device.freeBytes <= 0) throw new Error('No space left on device');
-          await step(() => device.images.set(tileKey(tile), image));
+          await step(() => setImage(tileKey(tile), image));
         }
       },
       async remove(tiles) {
-        for (const tile of tiles) await step(() => device.images.delete(tileKey(tile)));
+        for (const tile of tiles) await step(() => setImage(tileKey(tile)));
       },
+      keepBallast: (bytes) => step(() => setBallast(bytes)),
+      dropBallast: () => step(() => setBallast(0)),
       read: async (tile) => device.images.get(tileKey(tile)) ?? null,
       sizeOf: async (tile) => device.images.get(tileKey(tile))?.length ?? 0,
       freeBytes: async () => device.freeBytes,

@@ -102,6 +102,73 @@ test('a kill at any moment of downloading, evicting or deleting loses no region'
   await Promise.all(Array.from({ length: 60 }, () => story(1 + random.int(steps))));
 });
 
+describe('on a full disk', () => {
+  async function filled() {
+    const started = await start();
+    const { device, app } = started;
+    await app.add('west', WEST, 10, 14);
+    await app.add('east', EAST, 10, 14);
+    await app.ended('east');
+    await Promise.all([...Array(150).keys()].map((x) => app.view({ z: 12, x, y: 0 })));
+    device.freeBytes = 0;
+    return started;
+  }
+
+  test('the cache can be cleared, also after a restart', async () => {
+    const { device } = await filled();
+    const app = await device.launch();
+    await app.store.clearCache();
+    expect(await app.store.cacheBytes()).toBe(0);
+    expect([app.region('west').state, app.region('east').state]).toEqual(['done', 'done']);
+    expect(findInconsistencies(device)).toEqual([]);
+  });
+
+  test('a region can be deleted with a few pages of room, and the other keeps its tiles', async () => {
+    const { device, app } = await filled();
+    await app.store.clearCache();
+    Object.assign(device, { freeBytes: 0, ballastBytes: 16 * 4096 });
+    await app.queue.remove('west');
+    expect([app.region('west'), app.region('east').state]).toEqual([undefined, 'done']);
+    expect([...device.images.keys()].sort()).toEqual(keysOf(EAST).sort());
+    expect(findInconsistencies(device)).toEqual([]);
+  });
+
+  test('the room for deleting is set aside again as soon as there is some', async () => {
+    const { device, app } = await filled();
+    await app.store.clearCache();
+    expect(device.ballastBytes).toBe(0);
+    device.freeBytes = 20e6;
+    await app.queue.remove('west');
+    device.freeBytes = 0;
+    await app.queue.remove('east');
+    expect(device.images.size).toBe(0);
+  });
+
+  test('a kill at any moment of deleting leaves no region ready without its tiles', async () => {
+    const story = async (stepsToLive: number) => {
+      const { device, app } = await filled();
+      device.stepsToLive = stepsToLive;
+      let isOver = false;
+      void app.queue.remove('west').then(() => (isOver = true));
+      await expect.poll(() => isOver || !app.process.isAlive, PATIENT).toBe(true);
+      const stepsTaken = stepsToLive - device.stepsToLive;
+      const hasAll = (bounds: Bounds) => keysOf(bounds).every((key) => device.images.has(key));
+      expect(app.region('west')?.state !== 'done' || hasAll(WEST)).toBe(true);
+
+      const next = await device.launch();
+      expect(next.region('west')?.state !== 'done' || hasAll(WEST)).toBe(true);
+      await next.queue.remove('west');
+      expect([next.region('east').state, hasAll(EAST)]).toEqual(['done', true]);
+      expect(findInconsistencies(device)).toEqual([]);
+      return stepsTaken;
+    };
+    const random = seededRandom(7);
+    const steps = await story(1e6);
+    const kills = Array.from({ length: 30 }, (_, n) => (n < 15 ? n + 1 : 1 + random.int(steps)));
+    await Promise.all(kills.map(story));
+  });
+});
+
 describe('a download', () => {
   test('takes over cached tiles, includes the overlay, and counts "no tile here" as settled', async () => {
     const layers = [testLayer(ORIGIN), testLayer(ORIGIN, { id: 'slopes', isOverlay: true })];

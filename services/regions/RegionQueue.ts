@@ -13,11 +13,13 @@ import {
   insertRegion,
   moveRegion,
   recountRegion,
+  type RegionCounts,
   type RegionDraft,
   type RegionRow,
   requeueUnfinished,
   selectColumns,
   selectColumnTiles,
+  selectOwnTiles,
   selectRegions,
 } from './regionRows';
 
@@ -77,7 +79,7 @@ export class RegionQueue {
   }
 
   async remove(id: string): Promise<void> {
-    await this.change((sql) => deleteRegion(sql, id));
+    await this.change((sql) => deleteRegion(sql, id)).catch(() => this.removeInSteps(id));
     await this.options.store.dropReleased();
   }
 
@@ -116,19 +118,36 @@ export class RegionQueue {
     this.publish();
   }
 
+  /** On a full disk each column frees the room for the next. A kill leaves the region paused. */
+  private async removeInSteps(id: string): Promise<void> {
+    const { database, store } = this.options;
+    await store.withRoom(() =>
+      this.change((sql) => moveRegion(sql, id, ['queued', 'done', 'failed'], 'paused')),
+    );
+    for (const column of await selectColumns(database, id)) {
+      const tiles = await selectOwnTiles(database, id, column);
+      await store.withRoom(() => store.discard(tiles));
+    }
+    await store.withRoom(() => this.change((sql) => deleteRegion(sql, id)));
+  }
+
   private async download(row: RegionRow): Promise<void> {
     const download = new RegionDownload(row, this.options, () => {
       this.progressTimer ??= setTimeout(() => this.publish(), PROGRESS_MS);
     });
     this.downloads.set(row.id, download);
     const end = await download.run();
-    await this.changes.add(() => this.record(row, end));
+    await this.changes.add(() => this.record(row, end, download.counts));
     this.downloads.delete(row.id);
     this.review();
     if (end.state === 'done') this.options.onDone?.(row);
   }
 
-  private async record({ id, tileCount }: RegionRow, end: DownloadEnd): Promise<void> {
+  private async record(
+    { id, tileCount }: RegionRow,
+    end: DownloadEnd,
+    reached: RegionCounts,
+  ): Promise<void> {
     const { database } = this.options;
     try {
       if (end.state === 'failed') await moveRegion(database, id, ['queued'], 'failed', end.failure);
@@ -144,7 +163,7 @@ export class RegionQueue {
       // On a full disk not even the failure can be stored, and the download must not start again.
       const failure = end.state === 'failed' ? end.failure : 'Its progress could not be saved.';
       this.rows = this.rows.map((row) =>
-        row.id === id ? { ...row, state: 'failed', failure } : row,
+        row.id === id ? { ...row, ...reached, state: 'failed', failure } : row,
       );
     }
   }

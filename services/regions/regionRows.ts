@@ -1,6 +1,12 @@
 import { countColumns } from '@/core/tiles/grid';
-import { asTable, columnsHolding, tableOf, TILES_OF_REGION } from '@/services/tiles/tileRows';
-import type { TileColumn } from '@/types/layers';
+import {
+  asTable,
+  columnsHolding,
+  tableOf,
+  TILE_ADDRESS,
+  TILES_OF_REGION,
+} from '@/services/tiles/tileRows';
+import type { LayerTile, TileColumn } from '@/types/layers';
 import type { OfflineRegion } from '@/types/offline';
 import type { Sql } from '@/types/sql';
 
@@ -51,11 +57,13 @@ export async function insertRegion(sql: Sql, draft: RegionDraft): Promise<void> 
   await recountRegion(sql, id);
 }
 
+const NO_OTHER_REGION_NEEDS_IT = `NOT EXISTS (SELECT 1 FROM ${columnsHolding('tiles')} AND c.region_id <> ?)`;
+
 /** Tiles that no other region needs are left for `TileStore.dropReleased`. */
 export async function deleteRegion(sql: Sql, id: string): Promise<void> {
   await sql.run(
     `UPDATE tiles SET pinned = 0, last_used = 0 WHERE ${KEYS_OF_REGION}
-     AND NOT EXISTS (SELECT 1 FROM ${columnsHolding('tiles')} AND c.region_id <> ?)`,
+     AND ${NO_OTHER_REGION_NEEDS_IT}`,
     [id, id],
   );
   await sql.run('DELETE FROM region_columns WHERE region_id = ?', [id]);
@@ -94,6 +102,15 @@ export function selectColumnTiles(sql: Sql, { layerId, z, x, top, bottom }: Laye
     `SELECT y, bytes, fresh_until AS freshUntilMs FROM tiles
      WHERE layer_id = ? AND z = ? AND x = ? AND y BETWEEN ? AND ?`,
     [layerId, z, x, top, bottom],
+  );
+}
+
+/** The stored tiles of a column that only this region needs. */
+export function selectOwnTiles(sql: Sql, id: string, { layerId, z, x, top, bottom }: LayerColumn) {
+  return sql.all<LayerTile>(
+    `SELECT ${TILE_ADDRESS} FROM tiles WHERE layer_id = ? AND z = ? AND x = ?
+     AND y BETWEEN ? AND ? AND ${NO_OTHER_REGION_NEEDS_IT}`,
+    [layerId, z, x, top, bottom, id],
   );
 }
 

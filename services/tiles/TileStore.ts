@@ -27,6 +27,8 @@ import {
 const EVICTION_BATCH = 100;
 /** However full the device, the cache may take this share of its cap: a phone shows only files. */
 const LEAST_CACHE_SHARE = 0.04;
+/** Room for the database to give up a batch of tiles, with the large pages of a browser too. */
+const BALLAST_BYTES = 4_000_000;
 const GATHER_MS = 150;
 const LAST_USED_STEP_MS = 60_000;
 /** Android enlarges a tile by at most this many levels. */
@@ -108,6 +110,19 @@ export class TileStore {
 
   async discard(tiles: LayerTile[]): Promise<void> {
     if (tiles.length > 0) await this.changes.add(() => this.remove(async () => tiles));
+  }
+
+  /**
+   * Runs a write on the way to freeing space. Rows go before their images, which a full disk
+   * refuses, so the ballast then makes way. `dropReleased` and `clearCache` put it back.
+   */
+  async withRoom<Result>(write: () => Promise<Result>): Promise<Result> {
+    try {
+      return await write();
+    } catch {
+      await this.options.files.dropBallast();
+      return write();
+    }
   }
 
   /** Finishes what a kill cut short. Unless the images are gone, it costs the same for any store. */
@@ -201,8 +216,19 @@ export class TileStore {
   private async evictUsedUntil(lastUsedMs: number): Promise<void> {
     let evicted = 1;
     while (evicted > 0) {
-      evicted = await this.changes.add(() => this.evictOldest(lastUsedMs, () => true));
+      evicted = await this.changes.add(() =>
+        this.withRoom(() => this.evictOldest(lastUsedMs, () => true)),
+      );
     }
+    await this.changes.add(() => this.keepBallast());
+  }
+
+  /** Not out of the last few megabytes, which the user may have freed to save a recording. */
+  private async keepBallast(): Promise<void> {
+    if ((await this.freeBytes()) < 4 * BALLAST_BYTES) return;
+    await this.options.files
+      .keepBallast(BALLAST_BYTES)
+      .catch((error) => console.warn('No room was set aside for deleting.', error));
   }
 
   private evictOldest(lastUsedMs: number, takes: (row: { bytes: number }) => boolean) {

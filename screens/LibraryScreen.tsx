@@ -7,6 +7,7 @@ import { Page } from '@/components/ui/Page';
 import { Segments } from '@/components/ui/Segments';
 import { Pinned } from '@/components/ui/Text';
 import { useIsKeyboardOpen } from '@/hooks/useIsKeyboardOpen';
+import { useIsLargeText } from '@/hooks/useTextSize';
 import { pickAndImport } from '@/services/gpx/GpxImportService';
 import { space } from '@/style/theme';
 import type { TabParams } from '@/types/navigation';
@@ -22,6 +23,13 @@ export function LibraryScreen({ route, navigation }: BottomTabScreenProps<TabPar
   // On the desktop the kind comes from the URL, and may be anything.
   const kind = SEGMENTS.find(({ value }) => value === route.params?.kind)?.value ?? 'route';
   const isKeyboardOpen = useIsKeyboardOpen();
+  // With large text the row scrolls with the list, or it would leave the list no room.
+  const isLargeText = useIsLargeText();
+  const sync = !isKeyboardOpen && (
+    <Pinned>
+      <SyncStatusRow />
+    </Pinned>
+  );
   return (
     <Page
       title="Library"
@@ -37,13 +45,9 @@ export function LibraryScreen({ route, navigation }: BottomTabScreenProps<TabPar
           value={kind}
           onChange={(next) => navigation.setParams({ kind: next })}
         />
-        {!isKeyboardOpen && (
-          <Pinned>
-            <SyncStatusRow />
-          </Pinned>
-        )}
+        {!isLargeText && sync}
       </View>
-      <LibraryList key={kind} kind={kind} />
+      <LibraryList key={kind} kind={kind} header={isLargeText && sync} />
     </Page>
   );
 }

@@ -18,6 +18,7 @@ import { useBottomInset } from '@/hooks/useBottomInset';
 import { useIsKeyboardOpen } from '@/hooks/useIsKeyboardOpen';
 import { useIsWide } from '@/hooks/useIsWide';
 import { useModalFocus } from '@/hooks/useModalFocus';
+import { useOverflow } from '@/hooks/useOverflow';
 import { useIsLargeText, usePinnedScale } from '@/hooks/useTextSize';
 import { card, colors, radius, shadow, shadowAbove, sizes, space, text } from '@/style/theme';
 import { DrawerSpace } from './DrawerSpace';
@@ -53,8 +54,7 @@ export function Drawer(props: DrawerProps) {
   const insets = useSafeAreaInsets();
   const screenBottomInset = useBottomInset();
   const [isExpanded, setIsExpanded] = useState(props.startsExpanded ?? false);
-  const [roomPx, setRoomPx] = useState(0);
-  const [contentPx, setContentPx] = useState(0);
+  const { overflows, scrollerProps } = useOverflow();
   const reportHeight = useContext(DrawerSpace);
   const id = useId();
   useEffect(() => () => reportHeight(id, null), [id, reportHeight]);
@@ -81,8 +81,8 @@ export function Drawer(props: DrawerProps) {
     .onFinalize(() => slidePx.set(withTiming(0)));
 
   const isTall = isExpanded || isModal || isKeyboardOpen;
-  const overflows = roomPx > 0 && contentPx > roomPx + 1;
   const canExpand = !isWide && (Boolean(more) || (!isModal && (overflows || isExpanded)));
+  const hasHeaderButtons = Boolean(canExpand || onClose || headerRight);
   const bottomInset = isKeyboardOpen ? 0 : isModal ? insets.bottom : screenBottomInset;
   const titleLines = isWide || (isExpanded && !headerRight) ? 5 : 2;
   const peek = isLargeText ? ('64%' as const) : ('56%' as const);
@@ -114,7 +114,7 @@ export function Drawer(props: DrawerProps) {
                 </View>
               )}
               {(title !== undefined || onClose || canExpand) && (
-                <View style={styles.header}>
+                <View style={[styles.header, !hasHeaderButtons && styles.bareHeader]}>
                   <Pinned>
                     <View style={styles.heading}>
                       <View style={[styles.titles, { minWidth: TITLE_MIN_PX * pinnedScale }]}>
@@ -149,10 +149,8 @@ export function Drawer(props: DrawerProps) {
             </View>
           </GestureDetector>
           <ScrollView
-            tabIndex={overflows ? 0 : -1}
+            {...scrollerProps}
             style={[styles.scroller, overflows && styles.cutOff]}
-            onLayout={({ nativeEvent }) => setRoomPx(nativeEvent.layout.height)}
-            onContentSizeChange={(_, heightPx) => setContentPx(heightPx)}
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={styles.content}
           >
@@ -188,7 +186,7 @@ const styles = StyleSheet.create({
     flexShrink: 1,
     width: sizes.panelWidth - space.m,
     margin: space.m,
-    paddingTop: space.s,
+    paddingTop: space.m,
   },
   dialog: {
     ...shadow,
@@ -206,6 +204,7 @@ const styles = StyleSheet.create({
     paddingLeft: space.l,
     paddingRight: space.xs,
   },
+  bareHeader: { paddingRight: space.l },
   heading: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
   titles: { flex: 1 },
   scroller: { flexGrow: 0, flexShrink: 1, borderBottomWidth: 1, borderColor: 'transparent' },

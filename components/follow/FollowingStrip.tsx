@@ -18,7 +18,7 @@ function LiveStrip({ following }: { following: Following }) {
     return <Strip tone="warning" icon="gps-off" message={message} action={action} />;
   }
   if (status === 'off')
-    return <Strip tone="danger" message="Following: off track" action={action} />;
+    return <Strip tone="alarm" message="Following: off track" action={action} />;
   const message = `Following: ${distanceText(remainingM, units)} left`;
   return <Strip tone="info" icon="navigation" message={message} action={action} />;
 }

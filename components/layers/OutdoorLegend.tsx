@@ -16,6 +16,7 @@ import {
   type LineStyle,
   type SymbolStyle,
 } from '@/config/outdoorStyle';
+import { useIsLargeText } from '@/hooks/useTextSize';
 import { space, text } from '@/style/theme';
 
 const SWATCH_WIDTH = 34;
@@ -116,6 +117,7 @@ const SECTIONS: Record<string, Entry[]> = {
 };
 
 export function OutdoorLegend() {
+  const width = useIsLargeText() ? '100%' : '50%';
   return (
     <View style={styles.legend}>
       {Object.entries(SECTIONS).map(([heading, entries]) => (
@@ -125,7 +127,7 @@ export function OutdoorLegend() {
           </Text>
           <View style={styles.entries}>
             {entries.map(({ title, picture }) => (
-              <View key={title} style={styles.entry}>
+              <View key={title} style={[styles.entry, { width }]}>
                 <View aria-hidden style={styles.swatch}>
                   <Svg width={SWATCH_WIDTH} height={SWATCH_HEIGHT}>
                     {picture}
@@ -148,7 +150,7 @@ const styles = StyleSheet.create({
   legend: { gap: space.l },
   section: { gap: space.s },
   entries: { flexDirection: 'row', flexWrap: 'wrap', rowGap: space.s },
-  entry: { width: '50%', flexDirection: 'row', alignItems: 'center', gap: space.s },
+  entry: { flexDirection: 'row', alignItems: 'center', gap: space.s },
   swatch: { borderRadius: space.xs, overflow: 'hidden', backgroundColor: OUTDOOR_COLORS.paper },
   title: { ...text.caption, flex: 1, paddingRight: space.xs },
 });

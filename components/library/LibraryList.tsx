@@ -1,4 +1,4 @@
-import { useDeferredValue, useMemo, useState } from 'react';
+import { type ReactNode, useDeferredValue, useMemo, useState } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import type { IconName } from '@/components/ui/Icon';
 import { Skeleton, StateView } from '@/components/ui/StateView';
@@ -33,9 +33,11 @@ const FIRST_STEPS: Record<RecordKind, { icon: IconName; label: string; onPress: 
 
 interface LibraryListProps {
   kind: RecordKind;
+  /** Scrolls with the rows. */
+  header?: ReactNode;
 }
 
-export function LibraryList({ kind }: LibraryListProps) {
+export function LibraryList({ kind, header }: LibraryListProps) {
   const { data, isLoading, error, reload } = useSummaries(kind);
   const units = useUnits();
   const order = useLibraryViewStore((view) => view.order);
@@ -83,6 +85,7 @@ export function LibraryList({ kind }: LibraryListProps) {
         data={items}
         keyExtractor={({ id }) => id}
         renderItem={({ item }) => <LibraryRow item={item} units={units} />}
+        ListHeaderComponent={header ? <View style={styles.header}>{header}</View> : null}
         windowSize={7}
         keyboardShouldPersistTaps="handled"
         ListEmptyComponent={
@@ -102,6 +105,7 @@ export function LibraryList({ kind }: LibraryListProps) {
 
 const styles = StyleSheet.create({
   inset: { paddingHorizontal: space.l },
+  header: { paddingHorizontal: space.l, paddingVertical: space.s },
   filters: {
     gap: space.s,
     paddingBottom: space.s,

@@ -9,12 +9,14 @@ import { dateOf } from '@/core/library/arrange';
 import type { Spot } from '@/core/profile/spotAlong';
 import { useIsShort } from '@/hooks/useIsShort';
 import { useIsWide } from '@/hooks/useIsWide';
+import { useIsLargeText } from '@/hooks/useTextSize';
 import { useUnits } from '@/hooks/useUnits';
 import { colors, space, text } from '@/style/theme';
 import type { LineKind, Route, Track } from '@/types/records';
 import { capitalized, dateText } from '@/utils/display';
 import { LineActions } from './LineActions';
 import { mainFigures, otherFigures } from './lineFigures';
+import { LineTools } from './LineTools';
 
 const CHART_PX = { wide: 200, tall: 116, short: 76 };
 
@@ -28,12 +30,20 @@ export const LineDrawer = memo(function LineDrawer({ kind, record, onScrub }: Li
   const units = useUnits();
   const isWide = useIsWide();
   const isShort = useIsShort();
+  // With large text the tools scroll, or the footer would leave the figures no room.
+  const isLargeText = useIsLargeText();
+  const tools = <LineTools kind={kind} record={record} />;
   const source = 'source' in record ? record.source : 'recorded';
   return (
     <Drawer
       title={record.name}
       subtitle={`${capitalized(record.activity)} · ${source} ${dateText(dateOf(record))}`}
-      footer={<LineActions kind={kind} record={record} />}
+      footer={
+        <>
+          {!isLargeText && tools}
+          <LineActions kind={kind} record={record} />
+        </>
+      }
       more={
         <View>
           {otherFigures(record, units).map(({ label, value }) => (
@@ -52,6 +62,7 @@ export const LineDrawer = memo(function LineDrawer({ kind, record, onScrub }: Li
       }
     >
       <FigureRow figures={mainFigures(record, units)} />
+      {isLargeText && tools}
       <ElevationProfile
         line={lineOf(record)}
         height={CHART_PX[isWide ? 'wide' : isShort ? 'short' : 'tall']}

@@ -1,6 +1,7 @@
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { IconButton } from '@/components/ui/IconButton';
+import { useOverflow } from '@/hooks/useOverflow';
 import { colors, shadow, sizes, space } from '@/style/theme';
 
 interface TopCardsProps {
@@ -13,8 +14,7 @@ interface TopCardsProps {
 
 /** The back button, cards and strips that float at the top of a map. */
 export function TopCards({ children, roomPx, onBack, onHeight }: TopCardsProps) {
-  const [contentPx, setContentPx] = useState(0);
-  const overflows = contentPx > roomPx + space.s;
+  const { overflows, scrollerProps } = useOverflow();
   return (
     <View style={styles.row} onLayout={({ nativeEvent }) => onHeight(nativeEvent.layout.height)}>
       {onBack && (
@@ -24,11 +24,10 @@ export function TopCards({ children, roomPx, onBack, onHeight }: TopCardsProps) 
       )}
       <ScrollView
         scrollEnabled={overflows}
-        tabIndex={overflows ? 0 : -1}
+        {...scrollerProps}
         keyboardShouldPersistTaps="always"
         style={[styles.scroller, { maxHeight: roomPx }, !overflows && styles.porous]}
         contentContainerStyle={[styles.cards, onBack && styles.besideBack, styles.porous]}
-        onContentSizeChange={(_, heightPx) => setContentPx(heightPx)}
       >
         {children}
       </ScrollView>
@@ -42,6 +41,7 @@ const styles = StyleSheet.create({
     ...shadow,
     marginTop: space.m,
     marginLeft: space.m,
+    marginBottom: space.s,
     backgroundColor: colors.white,
     borderRadius: sizes.button / 2,
   },

@@ -59,8 +59,8 @@ export function RegionCard({ region, onShow }: RegionCardProps) {
 
   async function remove() {
     const isSure = await confirm({
-      title: `Delete “${name}”?`,
-      message: 'Its map will no longer be available offline. Other regions keep all of theirs.',
+      title: 'Delete this region?',
+      message: `The map of “${name}” will no longer be available offline. Other regions keep all of theirs.`,
       confirmLabel: 'Delete',
       isDestructive: true,
     });

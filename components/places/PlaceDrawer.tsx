@@ -14,6 +14,7 @@ import { openScreen } from '@/services/navigation';
 import { saveMarker } from '@/services/places/MarkerService';
 import { select } from '@/services/places/PlaceService';
 import { sharePlace } from '@/services/places/PlaceSharingService';
+import { onDeviceClock } from '@/services/position/gpsClock';
 import { notifyFailure } from '@/stores/feedbackStore';
 import { usePositionStore } from '@/stores/positionStore';
 import { colors, text } from '@/style/theme';
@@ -24,11 +25,12 @@ import { clockText, compassText, distanceText, heightText } from '@/utils/displa
 import { CoordinateList } from './CoordinateList';
 
 const close = () => select(null);
+const timeOf = (fix: Fix) => clockText(onDeviceClock(fix.t));
 
 function wayText(from: Fix, to: LatLon, isStale: boolean, units: Units): string {
   const bearing = bearingDeg(from, to);
   const way = `${distanceText(haversineM(from, to), units)} ${compassText(bearing)} (${Math.round(bearing) % 360}°)`;
-  return `${way} ${isStale ? `from where you were at ${clockText(from.t)}` : 'from you'}`;
+  return `${way} ${isStale ? `from where you were at ${timeOf(from)}` : 'from you'}`;
 }
 
 interface PlaceDrawerProps {
@@ -108,7 +110,7 @@ export function PlaceDrawer({ place, marker, isOwnPosition }: PlaceDrawerProps) 
             variant="secondary"
             style={grow}
             onPress={() => {
-              const ownName = fix && `My position at ${clockText(fix.t)}`;
+              const ownName = fix && `My position at ${timeOf(fix)}`;
               return sharePlace({ ...place, ele, name: isOwnPosition && ownName ? ownName : name });
             }}
           />
@@ -118,7 +120,7 @@ export function PlaceDrawer({ place, marker, isOwnPosition }: PlaceDrawerProps) 
       {isOwnPosition && fix && isStale && (
         <Strip
           tone="warning"
-          message={`This is where you were at ${clockText(fix.t)}. There has been no GPS since.`}
+          message={`This is where you were at ${timeOf(fix)}. There has been no GPS since.`}
         />
       )}
       <CoordinateList position={place} />

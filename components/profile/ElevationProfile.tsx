@@ -1,6 +1,6 @@
 import { useDeferredValue, useMemo, useState } from 'react';
 import { type GestureResponderEvent, StyleSheet, View } from 'react-native';
-import { Text } from '@/components/ui/Text';
+import { Pinned, Text } from '@/components/ui/Text';
 import { measureLine } from '@/core/geo/line';
 import { profileOf } from '@/core/profile/profile';
 import { type Spot, spotAlong } from '@/core/profile/spotAlong';
@@ -60,12 +60,14 @@ export function ElevationProfile({
   return (
     <View>
       <View style={styles.caption}>
-        <Text style={text.caption}>Elevation</Text>
-        <Text style={[text.caption, scrubbed && styles.readout]}>
-          {scrubbed
-            ? `${heightText(scrubbed.ele, units)} at ${distanceText(scrubbed.distanceM, units)}`
-            : range}
-        </Text>
+        <Pinned>
+          <Text style={text.caption}>Elevation</Text>
+          <Text style={[text.caption, scrubbed && styles.readout]}>
+            {scrubbed
+              ? `${heightText(scrubbed.ele, units)} at ${distanceText(scrubbed.distanceM, units)}`
+              : range}
+          </Text>
+        </Pinned>
       </View>
       <View
         accessible

@@ -16,6 +16,7 @@ const VARIANTS = {
   secondary: { fill: colors.fillStrong, ink: colors.blueInk },
   danger: { fill: colors.redInk, ink: colors.white },
   dangerQuiet: { fill: colors.redTint, ink: colors.redInk },
+  plainOnDark: { fill: 'transparent', ink: colors.white },
   plain: { fill: 'transparent', ink: colors.blueInk },
 };
 

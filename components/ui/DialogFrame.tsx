@@ -10,6 +10,7 @@ import {
 import { Portal } from 'react-native-paper';
 import { useBackAction } from '@/hooks/useBackAction';
 import { useModalFocus } from '@/hooks/useModalFocus';
+import { useOverflow } from '@/hooks/useOverflow';
 import { card, colors, space, text } from '@/style/theme';
 import { ButtonRow } from './Button';
 import { Pinned, Text } from './Text';
@@ -28,21 +29,22 @@ export function DialogFrame({ title, children, buttons, onDismiss }: DialogFrame
   // KeyboardAvoidingView knows nothing of a keyboard that was open before it.
   useLayoutEffect(() => Keyboard.dismiss(), []);
   const focusRef = useModalFocus();
+  const { overflows, scrollerProps } = useOverflow();
   return (
     <Portal>
       <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
         <Pressable aria-hidden tabIndex={-1} style={StyleSheet.absoluteFill} onPress={onDismiss} />
         <View ref={focusRef} role="dialog" aria-modal aria-label={title} style={styles.dialog}>
           <ScrollView
-            style={styles.scroller}
+            {...scrollerProps}
+            style={[styles.scroller, overflows && styles.cutOff]}
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={styles.content}
           >
-            <Pinned>
-              <Text role="heading" aria-level={2} style={text.title}>
-                {title}
-              </Text>
-            </Pinned>
+            <Text role="heading" aria-level={2} style={text.title}>
+              {title}
+            </Text>
+
             {children}
           </ScrollView>
           {buttons && (
@@ -67,6 +69,7 @@ const styles = StyleSheet.create({
     gap: space.l,
   },
   // On a phone, a child that may grow stretches its parent to the maximum height.
-  scroller: { flexGrow: 0 },
+  scroller: { flexGrow: 0, borderBottomWidth: 1, borderColor: 'transparent' },
+  cutOff: { borderColor: colors.line },
   content: { gap: space.m },
 });

@@ -56,7 +56,7 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: space.s },
   // With large text, a wide trailing button moves beneath the words.
   wrapping: { flexWrap: 'wrap', justifyContent: 'flex-end' },
-  wide: { minWidth: '62%' },
+  wide: { minWidth: '50%' },
   main: {
     flex: 1,
     minHeight: 56,

@@ -38,7 +38,10 @@ export function Segments<Value extends string>({
             ]}
           >
             {option.icon && <Icon name={option.icon} size={20} color={ink} />}
-            <Text style={[styles.label, { color: ink }]} maxFontSizeMultiplier={textGrowth.pinned}>
+            <Text
+              style={[styles.label, { color: ink }]}
+              maxFontSizeMultiplier={options.length > 3 ? textGrowth.largeFrom : textGrowth.pinned}
+            >
               {option.label}
             </Text>
           </Pressable>
@@ -51,6 +54,7 @@ export function Segments<Value extends string>({
 const styles = StyleSheet.create({
   group: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     padding: 2,
     borderRadius: radius.card,
     backgroundColor: colors.fillStrong,

@@ -7,6 +7,7 @@ import { IconButton } from './IconButton';
 import { Text } from './Text';
 
 const TONES = {
+  alarm: { fill: colors.redInk, ink: colors.white, icon: 'error-outline' },
   danger: { fill: colors.redTint, ink: colors.redInk, icon: 'error-outline' },
   warning: { fill: colors.orangeTint, ink: colors.orangeInk, icon: 'warning-amber' },
   info: { fill: colors.blueTint, ink: colors.blueInk, icon: 'info-outline' },
@@ -29,21 +30,28 @@ interface StripProps {
 /** A tinted line of warning or status, with at most one thing to do about it. */
 export function Strip({ tone, message, icon, action, onDismiss, isFloating }: StripProps) {
   const { fill, ink, icon: toneIcon } = TONES[tone];
-  const minWidth = MESSAGE_MIN_PX * usePinnedScale();
+  const isUrgent = tone === 'alarm' || tone === 'danger';
+  const flexBasis = MESSAGE_MIN_PX * usePinnedScale();
   return (
     <View style={[styles.strip, { backgroundColor: fill }, isFloating && shadow]}>
       <View style={styles.lines}>
-        <View style={[styles.words, action && { minWidth }]}>
+        <View style={[styles.words, { flexBasis }]}>
           <Icon name={icon ?? toneIcon} size={20} color={ink} />
           <Text
-            role={tone === 'danger' ? 'alert' : undefined}
-            aria-live={tone === 'danger' ? 'assertive' : 'polite'}
+            role={isUrgent ? 'alert' : undefined}
+            aria-live={isUrgent ? 'assertive' : 'polite'}
             style={[styles.message, { color: ink }]}
           >
             {message}
           </Text>
         </View>
-        {action && <Button variant="plain" {...action} style={styles.action} />}
+        {action && (
+          <Button
+            variant={tone === 'alarm' ? 'plainOnDark' : 'plain'}
+            {...action}
+            style={styles.action}
+          />
+        )}
       </View>
       {onDismiss && <IconButton icon="close" label="Dismiss" color={ink} onPress={onDismiss} />}
     </View>
@@ -67,7 +75,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'flex-end',
   },
-  words: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: space.s },
+  words: { flexGrow: 1, flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: space.s },
   message: {
     ...text.note,
     fontWeight: '600',

@@ -133,7 +133,7 @@ test('with the screen locked and the app killed, it warns, keeps its leg, and fi
     user: { ...app.account.user, planExpiresAt: '2020-01-01T00:00:00.000Z' },
   });
   const relaunched = await rig.launch();
-  await relaunched.see('Carry on following Lac Blanc?');
+  await relaunched.see('Your place on “Lac Blanc” was kept.');
   await relaunched.tap('Carry on');
   await relaunched.see('Remaining: 700 m');
 

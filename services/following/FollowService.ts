@@ -121,8 +121,8 @@ export async function startFollowing(course: Course, plan: FollowPlan): Promise<
     !current ||
     current.progress.hasArrived ||
     (await confirm({
-      title: `Stop following ${current.name}?`,
-      message: 'One line is followed at a time.',
+      title: 'Follow another line?',
+      message: `Guidance along “${current.name}” will stop.`,
       confirmLabel: 'Follow this one',
     }));
   if (!mayReplace || !(await ensureLocationAccess('follow'))) return false;
@@ -178,8 +178,8 @@ export function showFollowing(): void {
 
 async function offerUnfinished({ name }: FollowSession): Promise<void> {
   const answer = await ask({
-    title: `Carry on following ${name}?`,
-    message: 'Your place on the line was kept.',
+    title: 'Carry on following?',
+    message: `Your place on “${name}” was kept.`,
     choices: [
       { answer: 'stop', label: 'Stop following' },
       { answer: 'resume', label: 'Carry on' },

@@ -192,6 +192,28 @@ test.each([
   },
 );
 
+test.each([
+  ['has been put right', 3_600_000, 0],
+  ['has gone an hour fast', 0, -3_600_000],
+])(
+  'a phone whose clock %s records in a pocket, with no fix on the screen first',
+  async (_clock, earlierSkewMs, skewMs) => {
+    let app = await rig.launchSignedIn();
+    await app.waitFor(() => expect(gps.device.process.headingWatchers.size).toBe(1));
+    await travel(stand(offset(0, 0), 6), 1, earlierSkewMs);
+
+    app = await rig.launch();
+    await start(app);
+    setAppState('background');
+    await travel(stand(offset(0, 0), 30), 4, skewMs);
+    await travel(north(0, 240), 4, skewMs);
+
+    setAppState('active');
+    app = await rig.launch();
+    await app.see(/^24\d m in [34] min is safe/);
+  },
+);
+
 test('a recording outlives a kill while recording, while paused and with the save sheet open', async () => {
   let app = await rig.launchSignedIn();
   await start(app);

@@ -6,6 +6,7 @@ import { persistedStoresLoaded } from '@/stores/persisted';
 import { usePositionStore } from '@/stores/positionStore';
 import type { Fix } from '@/types/geo';
 import { gathering } from './gathering';
+import { followTaskClock } from './gpsClock';
 import { admitDeviceFixes, showFix } from './PositionService';
 
 // The system does not wait for one batch to be handled before it sends the next.
@@ -25,5 +26,6 @@ defineTrackingTask(async (fixes, isFrontOnly = false) => {
   usePositionStore.setState({ isFrontOnly });
   // The task may have started the app a moment ago, and fixes are dated by a stored clock.
   await persistedStoresLoaded();
+  fixes.slice(-1).forEach(followTaskClock);
   await deliverFixes(admitDeviceFixes(fixes));
 });

@@ -1,5 +1,4 @@
 import PQueue from 'p-queue';
-import { MAX_ACCURACY_M } from '@/config/limits';
 import { isRealFix } from '@/core/track/fixes';
 import { watchInFront } from '@/platform/lifecycle';
 import { watchHeading, watchPosition } from '@/platform/location';
@@ -8,7 +7,7 @@ import { usePositionStore } from '@/stores/positionStore';
 import { useClockLeadStore, useSimulationStore } from '@/stores/simulationStore';
 import type { Fix } from '@/types/geo';
 import type { LocationAccess, Unwatch } from '@/types/location';
-import { followReceiverClock } from './gpsClock';
+import { followWatchClock } from './gpsClock';
 
 /** Android's compass can report every 50 ms. */
 const HEADING_INTERVAL_MS = 200;
@@ -33,8 +32,7 @@ export function admitDeviceFixes(fixes: Fix[]): Fix[] {
 }
 
 function showWatchedFix(fix: Fix): void {
-  // Only the watch is prompt enough to tell the time by, and coarse fixes may go by another clock.
-  if (fix.acc <= MAX_ACCURACY_M) followReceiverClock(fix.t);
+  followWatchClock(fix);
   admitDeviceFixes([fix]).forEach(showFix);
 }
 

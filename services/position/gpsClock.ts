@@ -1,11 +1,10 @@
+import { MAX_ACCURACY_M } from '@/config/limits';
+import { isRealFix } from '@/core/track/fixes';
 import { useClockLeadStore } from '@/stores/simulationStore';
+import type { Fix } from '@/types/geo';
 
-/** A fix takes a moment to arrive, so a smaller difference between the clocks is not one. */
-const LEAST_SKEW_MS = 5000;
 /** Fixes that are merely old, or were held up, do not keep pace with the device's clock. */
-const IN_STEP = { forMs: 3000, withinMs: 1500 };
-
-let inStep: { skewMs: number; sinceMs: number } | undefined;
+const IN_STEP_WITHIN_MS = 1500;
 
 function aheadOfDeviceMs(): number {
   const { leadMs, skewMs } = useClockLeadStore.getState();
@@ -25,16 +24,28 @@ export function onDeviceClock(gpsMs: number): number {
   return gpsMs - aheadOfDeviceMs();
 }
 
-/** Android may date fixes by the satellites, whatever its own clock says. Call it as one arrives. */
-export function followReceiverClock(fixMs: number): void {
-  const nowMs = Date.now();
-  const skewMs = fixMs - nowMs;
-  if (!inStep || Math.abs(skewMs - inStep.skewMs) > IN_STEP.withinMs) {
-    inStep = { skewMs, sinceMs: nowMs };
-  }
-  const isNews = Math.abs(skewMs - useClockLeadStore.getState().skewMs) > LEAST_SKEW_MS;
-  if (isNews && nowMs - inStep.sinceMs >= IN_STEP.forMs) useClockLeadStore.setState({ skewMs });
+/**
+ * Android may date fixes by the satellites, whatever its own clock says. Call the result with each
+ * fix as it arrives. A fix takes a while to do so, hence a smaller skew than the least is none.
+ */
+function receiverClockFollower(leastSkewMs: number, inStepForMs: number) {
+  let inStep: { skewMs: number; sinceMs: number } | undefined;
+  return (fix: Fix): void => {
+    // Coarse fixes may go by another clock.
+    if (!isRealFix(fix) || fix.acc > MAX_ACCURACY_M) return;
+    const nowMs = Date.now();
+    const skewMs = fix.t - nowMs;
+    if (!inStep || Math.abs(skewMs - inStep.skewMs) > IN_STEP_WITHIN_MS) {
+      inStep = { skewMs, sinceMs: nowMs };
+    }
+    const isNews = Math.abs(skewMs - useClockLeadStore.getState().skewMs) > leastSkewMs;
+    if (isNews && nowMs - inStep.sinceMs >= inStepForMs) useClockLeadStore.setState({ skewMs });
+  };
 }
+
+export const followWatchClock = receiverClockFollower(5000, 3000);
+/** The task is less prompt than the watch, but all that there is behind a locked screen. */
+export const followTaskClock = receiverClockFollower(30_000, 10_000);
 
 export function advanceGpsClock(byMs: number): void {
   if (byMs > 0) useClockLeadStore.setState(({ leadMs }) => ({ leadMs: leadMs + byMs }));

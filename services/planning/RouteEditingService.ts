@@ -42,6 +42,7 @@ export class RouteEditing {
       ? planOfRoute(original)
       : emptyPlan(useSettingsStore.getState().lastActivity);
     this.planner = new RoutePlanner(restored?.plan ?? this.savedPlan, askServer);
+    this.stored.setState({ plan: restored?.plan ?? null });
     this.planner.store.subscribe(() => {
       this.writing ??= this.writeDraft().finally(() => (this.writing = null));
     });

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { Fragment, useEffect, useImperativeHandle, useRef, useState } from 'react';
 import { Platform, StyleSheet } from 'react-native';
 import MapView, { Circle, PROVIDER_GOOGLE } from 'react-native-maps';
@@ -28,6 +29,8 @@ export function MapRenderer({ ref, ...props }: MapRendererProps) {
   // the screen left with and each shape as it first was, so both are given again.
   const [starts, setStarts] = useState(0);
   const isReady = starts > 0;
+  // One that is covered before it is ready takes no layer or shape again, so it starts afresh.
+  const isPutOff = !useIsFocused() && !isReady;
   const wantedCamera = useRef<Camera | null>(null);
   const areaOrder = useOrderRevision(areas);
   const lineOrder = useOrderRevision(lines);
@@ -48,9 +51,10 @@ export function MapRenderer({ ref, ...props }: MapRendererProps) {
       if (wantedCamera.current) map.current?.setCamera(toNativeCamera(wantedCamera.current));
       return onStatus('ready');
     }
+    if (isPutOff) return;
     const timer = setTimeout(() => onStatus('unavailable'), READY_WITHIN_MS);
     return () => clearTimeout(timer);
-  }, [starts, onStatus]);
+  }, [starts, isPutOff, onStatus]);
 
   // Region events carry neither zoom nor heading, so the camera is asked for.
   async function reportCamera(isSettled: boolean) {
@@ -66,6 +70,7 @@ export function MapRenderer({ ref, ...props }: MapRendererProps) {
     );
   }
 
+  if (isPutOff) return null;
   return (
     <MapView
       ref={map}
@@ -122,7 +127,11 @@ export function MapRenderer({ ref, ...props }: MapRendererProps) {
           />
         ))}
         {pins.map((pin) => (
-          <NativePin key={`${pin.id} ${JSON.stringify(pin.look)}`} {...pin} />
+          <NativePin
+            key={`${pin.id} ${JSON.stringify(pin.look)}`}
+            {...pin}
+            onGroundPress={(pin.onPress ?? pin.onDragEnd) ? undefined : props.onPress}
+          />
         ))}
       </Fragment>
     </MapView>

@@ -1,6 +1,6 @@
-import { memo, useEffect, useMemo, useState } from 'react';
+import { memo, useEffect, useEffectEvent, useMemo, useRef, useState } from 'react';
 import { PixelRatio, Platform, View } from 'react-native';
-import { type LatLng, Marker, Polygon, Polyline } from 'react-native-maps';
+import { type LatLng, type MapMarker, Marker, Polygon, Polyline } from 'react-native-maps';
 import { measureLine } from '@/core/geo/line';
 import { metresPerPixel } from '@/core/geo/mercator';
 import { withOpacity } from '@/style/inkOn';
@@ -91,19 +91,35 @@ export const NativeArea = memo(function NativeArea(props: MapArea) {
   );
 });
 
+interface NativePinProps extends MapPin {
+  /** Android ignores `tappable`, so a pin that does nothing has to pass its presses on. */
+  onGroundPress?: (position: LatLon) => void;
+}
+
 /** Give it a new key when its look changes: the snapshot is taken once. */
-export const NativePin = memo(function NativePin(props: MapPin) {
-  const { position, look, label, rotationDeg, onPress, onDrag, onDragEnd } = props;
+export const NativePin = memo(function NativePin(props: NativePinProps) {
+  const { position, look, label, rotationDeg, onPress, onDrag, onDragEnd, onGroundPress } = props;
+  const coordinate = toLatLng(position);
   const [isFresh, setIsFresh] = useState(true);
   useEffect(() => {
     const timer = setTimeout(() => setIsFresh(false), SNAPSHOT_MS);
     return () => clearTimeout(timer);
   }, []);
+
+  // The map leaves a pin where it was dropped, and a refused move changes no prop to bring it back.
+  const marker = useRef<MapMarker>(null);
+  const [drops, setDrops] = useState(0);
+  const putInPlace = useEffectEvent(() => marker.current?.setCoordinates(coordinate));
+  useEffect(() => {
+    if (drops > 0) putInPlace();
+  }, [drops]);
+
   return (
     <Marker
+      ref={marker}
       testID={`map-pin:${props.id}`}
       accessibilityLabel={label}
-      coordinate={toLatLng(position)}
+      coordinate={coordinate}
       anchor={{ x: 0.5, y: standsOnTip(look) ? 1 : 0.5 }}
       flat={rotationDeg !== undefined}
       rotation={rotationDeg ?? 0}
@@ -111,9 +127,12 @@ export const NativePin = memo(function NativePin(props: MapPin) {
       tracksViewChanges={isFresh}
       tappable={Boolean(onPress ?? onDragEnd)}
       draggable={Boolean(onDragEnd)}
-      onPress={pressHandler(onPress)}
+      onPress={pressHandler(onPress ?? (() => onGroundPress?.(toLatLon(coordinate))))}
       onDrag={onDrag && (({ nativeEvent }) => onDrag(toLatLon(nativeEvent.coordinate)))}
-      onDragEnd={onDragEnd && (({ nativeEvent }) => onDragEnd(toLatLon(nativeEvent.coordinate)))}
+      onDragEnd={({ nativeEvent }) => {
+        onDragEnd?.(toLatLon(nativeEvent.coordinate));
+        setDrops((count) => count + 1);
+      }}
     >
       {/* Android sizes the snapshot by the first child, which must not be flattened away. */}
       <View collapsable={false}>

@@ -20,6 +20,8 @@ export function WebPin({ map, id, position, label, look, rotationDeg, ...handler
       }),
   );
   const isDragging = useRef(false);
+  // A move that is refused changes no position, and the pin must still go back.
+  const [drops, setDrops] = useState(0);
   const isDraggable = Boolean(handlers.onDragEnd);
   const isInteractive = isDraggable || Boolean(handlers.onPress);
 
@@ -27,6 +29,7 @@ export function WebPin({ map, id, position, label, look, rotationDeg, ...handler
     const { lat, lng } = marker.getLngLat();
     isDragging.current = handler === 'onDrag';
     handlers[handler]?.({ lat, lon: wrapLon(lng) });
+    if (handler === 'onDragEnd') setDrops((count) => count + 1);
   });
   const press = useEffectEvent((event: Event) => {
     // Left to bubble, it would count as a press on the map too.
@@ -36,7 +39,7 @@ export function WebPin({ map, id, position, label, look, rotationDeg, ...handler
 
   useEffect(() => {
     if (!isDragging.current) marker.setLngLat([position.lon, position.lat]);
-  }, [marker, position]);
+  }, [marker, position, drops]);
 
   useEffect(() => {
     const stop = new AbortController();

@@ -14,11 +14,21 @@ const POINTS = [offset(0, 0), offset(0, 900), offset(900, 0)];
 const line = (id: string, more = {}) => ({ id, points: POINTS, color: '#007AFF', ...more });
 const drawn = (testID: string) => screen.getByTestId(testID).props;
 
-async function showMap(shapes: object) {
-  const screenEvents: Record<string, () => unknown> = {};
+function mountMap(shapes: object) {
+  let isFocused = true;
+  const listeners = { focus: new Set<() => unknown>(), blur: new Set<() => unknown>() };
   const navigation: any = {
-    addListener: (name, listener) => ((screenEvents[name] = listener), () => {}),
+    isFocused: () => isFocused,
+    addListener: (name, listener) => (
+      listeners[name].add(listener),
+      () => listeners[name].delete(listener)
+    ),
   };
+  const tell = (name: 'focus' | 'blur') => {
+    isFocused = name === 'focus';
+    return Promise.all([...listeners[name]].map((listener) => listener()));
+  };
+  const screenEvents = { blur: () => act(() => void tell('blur')), focus: () => tell('focus') };
   const props: any = {
     ref: createRef(),
     initialCamera: CAMERA,
@@ -32,8 +42,13 @@ async function showMap(shapes: object) {
     </NavigationContext>
   );
   render(map(shapes));
-  await screen.findByTestId('map');
   return { ...props, screenEvents, update: (next: object) => screen.rerender(map(next)) };
+}
+
+async function showMap(shapes: object) {
+  const map = mountMap(shapes);
+  await screen.findByTestId('map');
+  return map;
 }
 
 test('a press on a shape is no press on the ground', async () => {
@@ -48,6 +63,31 @@ test('a press on a shape is no press on the ground', async () => {
   expect(map.onPress).not.toHaveBeenCalled();
 });
 
+test('a press on a pin that does nothing is a press on the ground', async () => {
+  const look = { kind: 'user', shape: 'dot' };
+  const map = await showMap({ pins: [{ id: 'user', position: { ...TRAILHEAD, acc: 5 }, look }] });
+  fireEvent.press(screen.getByTestId('map-pin:user'));
+  expect(map.onPress.mock.calls).toEqual([[{ lat: TRAILHEAD.lat, lon: TRAILHEAD.lon }]]);
+});
+
+test('a pin whose move is refused goes back', async () => {
+  const look = { kind: 'midpoint', color: 'red' };
+  await showMap({ pins: [{ id: 'middle', position: TRAILHEAD, look, onDragEnd() {} }] });
+  const nativeEvent = { coordinate: { latitude: 1, longitude: 2 } };
+  fireEvent(screen.getByTestId('map-pin:middle'), 'dragEnd', { nativeEvent });
+  expect(drawn('map-pin:middle').coordinate.latitude).toBe(TRAILHEAD.lat);
+});
+
+test('a screen that was covered before its map had started comes back with its shapes', async () => {
+  const map = mountMap({ lines: [line('track')] });
+  map.screenEvents.blur();
+  map.ref.current.setCamera({ ...CAMERA, zoom: 16 }, false);
+  await act(() => pause(10));
+  await act(() => map.screenEvents.focus());
+  await screen.findByTestId('map-line:track');
+  expect(drawn('map').getCamera().zoom).toBe(16);
+});
+
 test('dashes are 12 points long, and go when a line turns solid', async () => {
   const map = await showMap({ lines: [line('leg', { isDashed: true })] });
   const unitsAPoint = Platform.OS === 'ios' ? metresPerPixel(TRAILHEAD.lat, 12) : PixelRatio.get();
@@ -58,11 +98,11 @@ test('dashes are 12 points long, and go when a line turns solid', async () => {
 
 test('a screen that comes back shows the line and the camera that were set meanwhile', async () => {
   const map = await showMap({ lines: [line('track', { points: POINTS.slice(0, 2) })] });
-  map.screenEvents.blur?.();
+  map.screenEvents.blur();
   map.update({ lines: [line('track')] });
   await act(async () => {
     map.ref.current.setCamera({ ...CAMERA, zoom: 16 }, true);
-    await map.screenEvents.focus?.();
+    await map.screenEvents.focus();
   });
   await act(() => pause(10));
   expect(drawn('map-line:track').coordinates).toHaveLength(3);

@@ -38,11 +38,17 @@ export default function MapView({ ref, children, ...props }: any) {
   // Android saves the camera as the screen is covered, and starts a new map from that on its return.
   const navigation = useContext(NavigationContext);
   const restarting = useRef<Promise<void>>(undefined);
+  // Covered before it was ready, it has nothing to start from, and never takes a child again.
+  const [isStranded, setIsStranded] = useState(false);
+  const strandUnlessReady = useEffectEvent(() => setIsStranded(!isReady));
   useEffect(() => {
     if (Platform.OS !== 'android' || !navigation) return;
     let saved: object | undefined;
     const stops = [
-      navigation.addListener('blur', () => (saved = camera.current)),
+      navigation.addListener('blur', () => {
+        saved = camera.current;
+        strandUnlessReady();
+      }),
       navigation.addListener('focus', () => {
         if (!saved) return;
         restarting.current = pause(0).then(() => {
@@ -82,7 +88,9 @@ export default function MapView({ ref, children, ...props }: any) {
   };
   return (
     <View testID={isReady ? 'map' : 'map-starting'} {...props} {...controls}>
-      <NativeMap value={{ restarts, onPress: props.onPress }}>{isReady && children}</NativeMap>
+      <NativeMap value={{ restarts, onPress: props.onPress }}>
+        {isReady && !isStranded && children}
+      </NativeMap>
     </View>
   );
 }
@@ -110,9 +118,31 @@ function useDrawnCoordinates(coordinates: object[]) {
   return given.restarts === restarts ? coordinates : first;
 }
 
-export function Marker(props: any) {
-  const onPress = useBubblingPress(props.onPress, 'marker-press', props.coordinate);
-  return <View accessible accessibilityRole="button" {...props} onPress={onPress} />;
+export function Marker({ ref, ...props }: any) {
+  const map = useContext(NativeMap);
+  // A pin stays where it was dropped until it is given another position.
+  const given = JSON.stringify(props.coordinate);
+  const [moved, setMoved] = useState<{ coordinate: object; given: string }>();
+  if (moved && moved.given !== given) setMoved(undefined);
+  const coordinate = moved?.coordinate ?? props.coordinate;
+  useImperativeHandle(ref, () => ({ setCoordinates: (to) => setMoved({ coordinate: to, given }) }));
+  function onDragEnd(event) {
+    setMoved({ coordinate: event.nativeEvent.coordinate, given });
+    props.onDragEnd?.(event);
+  }
+
+  // Only iOS has `tappable`. On Android every pin takes the presses on its whole box.
+  const press = useBubblingPress(props.onPress, 'marker-press', coordinate);
+  const pressGround = () => map.onPress({ nativeEvent: { action: 'press', coordinate } });
+  const onPress = Platform.OS === 'ios' && props.tappable === false ? pressGround : press;
+  return (
+    <View
+      accessible
+      accessibilityRole="button"
+      {...props}
+      {...{ coordinate, onPress, onDragEnd }}
+    />
+  );
 }
 
 export const Circle = (props: any) => <View testID="map-accuracy" {...props} />;

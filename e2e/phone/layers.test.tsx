@@ -1,9 +1,10 @@
-import { rmSync } from 'node:fs';
+import { existsSync, rmSync, statSync } from 'node:fs';
 import { join } from 'node:path';
 import { tileAt } from '@/core/tiles/grid';
 import { BASE_TILE_RGB, plainPng } from '@/e2e/support/tileServer';
 import { disk } from './fakes/fileSystem';
 import { setNetwork } from './fakes/network';
+import { databaseDisk } from './fakes/sqlite';
 import { drawnAt } from './fakes/urlTile';
 import { deviceFolder, pause } from './rig/device';
 import type { PhoneApp } from './rig/driveApp';
@@ -192,6 +193,27 @@ test('a tile that the disk cuts short does not replace the stored one', async ()
   disk.freeBytes = 30;
   await expect(tileFiles.write([{ tile, image }])).rejects.toThrow('No space');
   expect(await tileFiles.read(tile)).toEqual(image);
+});
+
+test('a region is deleted on a disk that is full until a file goes', async () => {
+  const app = await rig.launchSignedIn();
+  await choose(app, /^USGS Topo/);
+  await download(app, WHITNEY, 'Whitney');
+  await app.see('Check and repair Whitney');
+  const ballast = join(deviceFolder(), 'My Documents/tiles/ballast.bin');
+  expect(statSync(ballast).size).toBe(4_000_000);
+
+  disk.freeBytes = 0;
+  Object.defineProperty(databaseDisk, 'isFull', { get: () => existsSync(ballast) });
+  try {
+    await app.tap('Delete Whitney');
+    await app.tap('Delete');
+    await app.seeNo('Delete Whitney');
+  } finally {
+    Object.defineProperty(databaseDisk, 'isFull', { value: false, writable: true });
+  }
+  const { x, y } = tileAt(WHITNEY, 14);
+  expect(existsSync(join(ballast, `../usgs-topo/14/${x}/${y}`))).toBe(false);
 });
 
 test('an add-on region outlives the plan, but is neither refreshed nor repaired', async () => {

@@ -12,15 +12,15 @@ function LiveStrip({ following }: { following: Following }) {
   const { status, remainingM, silentS } = useGuidance(following);
   const units = useUnits();
   if (status === 'arrived')
-    return <Strip tone="success" message="You have arrived" action={action} />;
+    return <Strip isFlush tone="success" message="You have arrived" action={action} />;
   if (silentS !== null) {
     const message = `Following: no GPS for ${durationText(silentS)}`;
-    return <Strip tone="warning" icon="gps-off" message={message} action={action} />;
+    return <Strip isFlush tone="warning" icon="gps-off" message={message} action={action} />;
   }
   if (status === 'off')
-    return <Strip tone="alarm" message="Following: off track" action={action} />;
+    return <Strip isFlush tone="alarm" message="Following: off track" action={action} />;
   const message = `Following: ${distanceText(remainingM, units)} left`;
-  return <Strip tone="info" icon="navigation" message={message} action={action} />;
+  return <Strip isFlush tone="info" icon="navigation" message={message} action={action} />;
 }
 
 /** Lies above the tabs while a Follow is under way. */

@@ -25,15 +25,25 @@ interface StripProps {
   onDismiss?: () => void;
   /** Adds a shadow, for a strip that lies on the map. */
   isFloating?: boolean;
+  /** Squares the corners, for a strip that spans the screen. */
+  isFlush?: boolean;
 }
 
 /** A tinted line of warning or status, with at most one thing to do about it. */
-export function Strip({ tone, message, icon, action, onDismiss, isFloating }: StripProps) {
+export function Strip(props: StripProps) {
+  const { tone, message, icon, action, onDismiss, isFloating, isFlush } = props;
   const { fill, ink, icon: toneIcon } = TONES[tone];
   const isUrgent = tone === 'alarm' || tone === 'danger';
   const flexBasis = MESSAGE_MIN_PX * usePinnedScale();
   return (
-    <View style={[styles.strip, { backgroundColor: fill }, isFloating && shadow]}>
+    <View
+      style={[
+        styles.strip,
+        { backgroundColor: fill },
+        isFloating && shadow,
+        isFlush && styles.flush,
+      ]}
+    >
       <View style={styles.lines}>
         <View style={[styles.words, { flexBasis }]}>
           <Icon name={icon ?? toneIcon} size={20} color={ink} />
@@ -68,6 +78,7 @@ const styles = StyleSheet.create({
     paddingRight: space.xs,
     borderRadius: radius.input,
   },
+  flush: { borderRadius: 0 },
   lines: {
     flex: 1,
     flexDirection: 'row',

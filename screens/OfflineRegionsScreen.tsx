@@ -1,4 +1,5 @@
 import { useRef } from 'react';
+import { PlanEndingStrip } from '@/components/account/PlanEndingStrip';
 import { Drawer } from '@/components/drawers/Drawer';
 import { MapStage } from '@/components/map/MapStage';
 import { RegionCard } from '@/components/offline/RegionCard';
@@ -55,6 +56,7 @@ export function OfflineRegionsScreen() {
             action={{ label: 'Try again', onPress: loadRegions }}
           />
         )}
+        <PlanEndingStrip />
         {!regions && !error && <Skeleton rows={2} />}
         {regions?.length === 0 && (
           <Text style={text.body}>

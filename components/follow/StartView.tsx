@@ -1,6 +1,8 @@
 import { useMemo, useState } from 'react';
+import { PlanEndingStrip } from '@/components/account/PlanEndingStrip';
 import { Drawer } from '@/components/drawers/Drawer';
 import { MapStage } from '@/components/map/MapStage';
+import { TerrainStrip } from '@/components/planner/TerrainStrip';
 import { ElevationProfile } from '@/components/profile/ElevationProfile';
 import { Button, ButtonRow, grow } from '@/components/ui/Button';
 import { FigureRow } from '@/components/ui/FigureRow';
@@ -89,6 +91,8 @@ export function StartView({ kind, record }: StartViewProps) {
           value={isReversed ? 'reversed' : 'forward'}
           onChange={(direction) => setIsReversed(direction === 'reversed')}
         />
+        <TerrainStrip route={record} />
+        <PlanEndingStrip />
         <OfflineMapStrip kind={kind} record={record} />
       </Drawer>
     </MapStage>

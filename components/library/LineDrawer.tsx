@@ -1,6 +1,7 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Drawer } from '@/components/drawers/Drawer';
+import { TerrainStrip } from '@/components/planner/TerrainStrip';
 import { ElevationProfile } from '@/components/profile/ElevationProfile';
 import { FigureRow } from '@/components/ui/FigureRow';
 import { Text } from '@/components/ui/Text';
@@ -62,6 +63,7 @@ export const LineDrawer = memo(function LineDrawer({ kind, record, onScrub }: Li
       }
     >
       <FigureRow figures={mainFigures(record, units)} />
+      <TerrainStrip route={record} />
       {isLargeText && tools}
       <ElevationProfile
         line={lineOf(record)}

@@ -1,6 +1,6 @@
 import { Strip } from '@/components/ui/Strip';
 import type { RouteEditor } from '@/hooks/useRouteEditor';
-import { gradeWarning, isAlpine } from './gradeWarning';
+import { TerrainStrip } from './TerrainStrip';
 
 interface PlanNoticesProps {
   editor: Pick<RouteEditor, 'plan' | 'layout' | 'canRetry' | 'retry' | 'isOnline'>;
@@ -10,7 +10,6 @@ interface PlanNoticesProps {
 export function PlanNotices({
   editor: { plan, layout, canRetry, retry, isOnline },
 }: PlanNoticesProps) {
-  const terrain = gradeWarning(layout.hardestGrade, plan.activity);
   const refused = layout.legs.flatMap(({ refusal }, index) =>
     refusal ? [{ ...refusal, index }] : [],
   );
@@ -21,9 +20,7 @@ export function PlanNotices({
   const retryAction = canRetry && isOnline ? { label: 'Retry', onPress: retry } : undefined;
   return (
     <>
-      {terrain && (
-        <Strip tone={isAlpine(layout.hardestGrade) ? 'danger' : 'warning'} message={terrain} />
-      )}
+      <TerrainStrip route={{ activity: plan.activity, legs: layout.legs }} hasRedLegs />
       {first && (
         <Strip
           tone="warning"

@@ -8,7 +8,7 @@ import type { RouteEditor } from '@/hooks/useRouteEditor';
 import { colors } from '@/style/theme';
 import type { MapViewport } from '@/types/geo';
 import type { MapLine, MapPin } from '@/types/map';
-import { isAlpine } from './gradeWarning';
+import { isAlpine } from './TerrainStrip';
 
 /** More pins than this slow the map down and cannot be told apart. Zooming in shows the rest. */
 const HANDLES_MAX = 100;

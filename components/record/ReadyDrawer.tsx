@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { PlanEndingStrip } from '@/components/account/PlanEndingStrip';
 import { Drawer } from '@/components/drawers/Drawer';
 import { Button } from '@/components/ui/Button';
 import { Skeleton } from '@/components/ui/StateView';
@@ -56,6 +57,7 @@ export function ReadyDrawer() {
           Draws your way on the map, with distance, time and ascent. It needs no connection.
         </Text>
       )}
+      <PlanEndingStrip />
     </Drawer>
   );
 }

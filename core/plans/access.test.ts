@@ -1,5 +1,5 @@
 import { describe, expect, test } from 'vitest';
-import { canUse, canViewLayer, FEATURE_TITLES } from './access';
+import { canUse, canViewLayer, FEATURE_TITLES, isPlanEnding } from './access';
 import { ownsProduct } from './products';
 
 const NOW = Date.parse('2027-06-01T00:00:00Z');
@@ -49,4 +49,10 @@ test('only its buyer owns a Duo plan, and only while it runs', () => {
   expect(ownsProduct(user(duo), 'premium', NOW)).toBe(false);
   expect(ownsProduct(user(duo), 'duo', NOW + 1)).toBe(false);
   expect(ownsProduct(user({ ...duo, duoOwnerId: 'owner' }), 'duo', NOW)).toBe(false);
+});
+
+test('a plan is ending for its last 14 days, and not once it has ended', () => {
+  const isEndingWith = (days) =>
+    isPlanEnding(user({ ...plan, planExpiresAt: at(days * 24 * 3600_000) }), NOW);
+  expect([14.01, 14, 0.01, 0].map(isEndingWith)).toEqual([false, true, true, false]);
 });

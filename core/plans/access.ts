@@ -20,6 +20,13 @@ export function hasActivePlan(user: Holder, nowMs: number): boolean {
   return user !== null && user.plan !== 'free' && isAhead(user.planExpiresAt, nowMs);
 }
 
+/** Longer than most tours. */
+const ENDING_NOTICE_MS = 14 * 24 * 3600_000;
+
+export function isPlanEnding(user: Holder, nowMs: number): boolean {
+  return hasActivePlan(user, nowMs) && !hasActivePlan(user, nowMs + ENDING_NOTICE_MS);
+}
+
 export function hasActiveAddon(user: Holder, nowMs: number): boolean {
   return user !== null && user.frenchAddon && isAhead(user.frenchAddonExpiresAt, nowMs);
 }

@@ -1,7 +1,6 @@
 import { measureLine } from '@/core/geo/line';
 import type { LatLon, Line, Point } from '@/types/geo';
 import type { SnapRequest } from '@/types/geoApi';
-import { TRAIL_GRADES, type TrailGrade } from '@/types/routeLegs';
 import { densify } from './densify';
 import { positionOf, type Course, type Leg, type Plan } from './plan';
 
@@ -38,7 +37,6 @@ export interface Layout {
   descentM: number;
   distanceAtM: Float64Array;
   heights: 'all' | 'some' | 'none';
-  hardestGrade?: TrailGrade;
   questions: Question[];
 }
 
@@ -131,9 +129,6 @@ export function layOut(
     descentM,
     distanceAtM,
     heights: heightCount === 0 ? 'none' : heightCount === line.points.length ? 'all' : 'some',
-    hardestGrade: [...TRAIL_GRADES]
-      .reverse()
-      .find((grade) => legs.some((leg) => leg.grade === grade)),
     questions: [...questions.values()],
   };
 }

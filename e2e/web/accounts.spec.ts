@@ -123,6 +123,10 @@ test('a plan expires offline, and what was saved stays', async ({ app, page, con
   await openMarkers(app);
   await app.see(/^Spring, /);
   await context.setOffline(true);
+  await page.clock.setSystemTime(Date.parse(account.user.planExpiresAt) - 3600_000);
+  await app.tap('Record');
+  await app.see(/^Your plan ends on/);
+  await inspect(app, 'plan-ending');
   await page.clock.setSystemTime(Date.now() + YEAR_AND_A_DAY_MS);
 
   await app.tap('Record');

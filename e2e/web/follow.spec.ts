@@ -37,6 +37,7 @@ test('Acceptance check 6: Premium user following a 5 km route, 2 km done → rem
     activity: 'hike',
     source: 'drawn',
     points,
+    legs: [{ endIndex: points.length - 1, mode: 'trail', grade: 'alpine_hiking' }],
     distanceM: 5000,
     ascentM: 620,
     descentM: 120,
@@ -55,7 +56,11 @@ test('Acceptance check 6: Premium user following a 5 km route, 2 km done → rem
 
   await app.open('/library', { account });
   await app.tap(/^Lac Blanc/);
+  await app.see(/^Alpine terrain \(T4\): /);
+  await app.screenshot('follow-detail');
   await app.tap('Follow');
+  await app.see('Est. duration');
+  await app.see(/^Alpine terrain \(T4\): /);
   await app.see('No offline map for this line.');
   await app.screenshot('follow-start');
   await app.expectAccessible();

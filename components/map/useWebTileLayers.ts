@@ -17,14 +17,14 @@ function layerAbove(map: MapLibre, slot: Slot): string | undefined {
   return map.getLayersOrder().find((id) => !beneath.includes(id));
 }
 
-/** A map that has been removed has no style left, and nothing to clean up. */
-const isAlive = (map: MapLibre) => Boolean(map.style);
+/** Layers stay on the map from screen to screen, and their tiles with them. */
+const shownLayers: Partial<Record<Slot, MapLayer>> = {};
 
 async function addGrid(map: MapLibre): Promise<void> {
   const image = new Image();
   image.src = `data:image/png;base64,${GRID_TILE_BASE64}`;
   await image.decode();
-  if (!isAlive(map) || map.hasImage('grid')) return;
+  if (map.hasImage('grid')) return;
   map.addImage('grid', image);
   map.addLayer(
     { id: 'grid', type: 'background', paint: { 'background-pattern': 'grid' } },
@@ -42,7 +42,10 @@ function useRasterLayer(
   const currentOpacity = useEffectEvent(() => opacity);
 
   useEffect(() => {
-    if (!map || !layer) return;
+    if (!map || layer === shownLayers[slot]) return;
+    if (shownLayers[slot]) map.removeLayer(slot).removeSource(slot);
+    shownLayers[slot] = layer;
+    if (!layer) return;
     map.addSource(slot, {
       type: 'raster',
       tiles: [storedTilesUrl(layer.id)],
@@ -52,9 +55,6 @@ function useRasterLayer(
     });
     const paint = { 'raster-opacity': currentOpacity(), 'raster-fade-duration': 0 };
     map.addLayer({ id: slot, type: 'raster', source: slot, paint }, layerAbove(map, slot));
-    return () => {
-      if (isAlive(map)) map.removeLayer(slot).removeSource(slot);
-    };
   }, [map, slot, layer]);
 
   useEffect(() => {

@@ -13,7 +13,7 @@ import {
 
 const HIT_PX = 10;
 const CIRCLE_SIDES = 48;
-type Source = 'accuracy' | 'areas' | 'lines';
+type Source = 'accuracy' | 'areas';
 
 const stroke = { 'line-color': ['get', 'color'], 'line-width': ['get', 'width'] };
 const fill = { 'fill-color': ['get', 'color'], 'fill-opacity': ['get', 'opacity'] };
@@ -72,15 +72,27 @@ function draw(map: MapLibre, source: Source, features: Omit<Feature, 'type'>[]):
   });
 }
 
-export function drawLines(map: MapLibre, lines: readonly MapLine[]): void {
-  draw(
-    map,
-    'lines',
-    lines.map(({ id, points, color, widthPx = LINE_WIDTH_PX, isDashed = false }, order) => ({
-      geometry: { type: 'LineString', coordinates: coordinatesOf(points) },
-      properties: { id, color, width: widthPx, isDashed, order },
-    })),
+/** The lines on the map, from the bottom up. A line's place in this list is its feature's id. */
+let drawnLines: readonly MapLine[] = [];
+
+const isDrawnAs = (line: MapLine, drawn?: MapLine) =>
+  (['id', 'points', 'color', 'widthPx', 'isDashed'] as const).every(
+    (field) => line[field] === drawn?.[field],
   );
+
+/** Sends only the lines that differ, since copying a long one to MapLibre's worker holds the page. */
+export function drawLines(map: MapLibre, lines: readonly MapLine[]): void {
+  const remove = drawnLines.map((_, order) => order).slice(lines.length);
+  const add = lines.flatMap((line, order): Feature[] => {
+    if (isDrawnAs(line, drawnLines[order])) return [];
+    const { id, points, color, widthPx = LINE_WIDTH_PX, isDashed = false } = line;
+    const geometry: Geometry = { type: 'LineString', coordinates: coordinatesOf(points) };
+    const properties = { id, color, width: widthPx, isDashed, order };
+    return [{ type: 'Feature', id: order, geometry, properties }];
+  });
+  drawnLines = lines;
+  if (add.length + remove.length > 0)
+    map.getSource<GeoJSONSource>('lines')?.updateData({ remove, add });
 }
 
 export function drawAreas(map: MapLibre, areas: readonly MapArea[]): void {

@@ -1,10 +1,10 @@
 import { existsSync, readFileSync } from 'node:fs';
-import { PNG } from 'pngjs';
 import { tileAt, tileBounds } from '@/core/tiles/grid';
 import { hasRealData, realDataPath } from '@/e2e/support/realData';
 import { sampleRoute } from '@/e2e/support/sampleRecords';
 import { BASE_TILE_RGB, OVERLAY_TILE_RGB, plainPng } from '@/e2e/support/tileServer';
 import type { LatLon } from '@/types/geo';
+import { colorAt, expectColor } from './rig/colors';
 import type { WebApp } from './rig/driveWeb';
 import { expect, test } from './rig/webRig';
 
@@ -15,26 +15,6 @@ const SAMPLE_RGB = [255, 244, 229];
 const east = ({ lat, lon }: LatLon, degrees: number) => ({ lat, lon: lon + degrees });
 const editorAt = ({ lat, lon }: LatLon, size = 0.02) =>
   `/offline/new?s=${lat - size}&w=${lon - size}&n=${lat + size}&e=${lon + size}`;
-
-/** The commonest colour in a small square of the screen. */
-async function colorAt(app: WebApp, position: LatLon) {
-  const { x, y } = await app.map.pixelOf(position);
-  const clip = { x: x - 8, y: y - 8, width: 16, height: 16 };
-  const { data } = PNG.sync.read(await app.page.screenshot({ clip }));
-  const colors = Array.from({ length: data.length / 4 }, (_, at) =>
-    data.subarray(at * 4, at * 4 + 3).join(),
-  );
-  const count = (color: string) => colors.filter((other) => other === color).length;
-  return [...new Set(colors)]
-    .sort((a, b) => count(b) - count(a))[0]
-    .split(',')
-    .map(Number);
-}
-
-const expectColor = (app: WebApp, position: LatLon, rgb: number[]) =>
-  expect
-    .poll(() => colorAt(app, position))
-    .toEqual(rgb.map((value) => expect.closeTo(value, -0.7)));
 
 /** Starts the app afresh with the home map there. */
 async function reopenAt(app: WebApp, center: LatLon, zoom: number) {

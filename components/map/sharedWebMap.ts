@@ -9,6 +9,14 @@ export const ZOOM_OFFSET = 1;
 let shared: Promise<MapLibre> | undefined;
 let endLoan: (() => void) | undefined;
 
+/** MapLibre's own watch would also shrink a map that is hidden, which then drops its tiles. */
+function fitContainer(map: MapLibre): void {
+  const { clientWidth, clientHeight } = map.getContainer();
+  const canvas = map.getCanvas();
+  const isFitted = clientWidth === canvas.clientWidth && clientHeight === canvas.clientHeight;
+  if (clientWidth > 0 && clientHeight > 0 && !isFitted) map.resize();
+}
+
 async function createMap(): Promise<MapLibre> {
   const container = document.createElement('div');
   container.style.cssText = 'width: 100%; height: 100%';
@@ -19,7 +27,9 @@ async function createMap(): Promise<MapLibre> {
     maxZoom: MAX_ZOOM - ZOOM_OFFSET,
     maxPitch: 0,
     attributionControl: false,
+    trackResize: false,
   });
+  new ResizeObserver(() => fitContainer(map)).observe(container);
   await map.once('style.load');
   addShapeLayers(map);
   return map;
@@ -50,7 +60,8 @@ export function borrowMap({ parent, takeUp, onUnavailable }: Borrower): () => vo
   (shared ??= createMap()).then((map) => {
     if (isOver) return;
     parent.append(map.getContainer());
-    putDown = takeUp(map.resize());
+    fitContainer(map);
+    putDown = takeUp(map);
   }, onUnavailable);
   return giveBack;
 }

@@ -19,6 +19,7 @@ function layerAbove(map: MapLibre, slot: Slot): string | undefined {
 
 /** Layers stay on the map from screen to screen, and their tiles with them. */
 const shownLayers: Partial<Record<Slot, MapLayer>> = {};
+const couldFetch: Partial<Record<Slot, boolean>> = {};
 
 async function addGrid(map: MapLibre): Promise<void> {
   const image = new Image();
@@ -62,7 +63,9 @@ function useRasterLayer(
   }, [map, slot, opacity]);
 
   useEffect(() => {
-    if (canFetch && map?.getSource(slot)) map.refreshTiles(slot);
+    if (!map) return;
+    if (canFetch && !couldFetch[slot] && map.getSource(slot)) map.refreshTiles(slot);
+    couldFetch[slot] = canFetch;
   }, [map, slot, canFetch]);
 }
 

@@ -41,5 +41,9 @@ for (const lon of [6, 179.995]) {
       [home.center.lat, home.center.lon, home.zoom].map((value) => expect.closeTo(value, 5)),
     );
     await expect(page.locator('canvas')).toHaveCount(1);
+
+    await page.setViewportSize({ width: 700, height: 500 });
+    await expect.poll(async () => (await page.locator('canvas').boundingBox()).width).toBe(700);
+    await expectColor(app, east(0.05), BASE_TILE_RGB);
   });
 }

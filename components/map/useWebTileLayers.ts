@@ -3,13 +3,12 @@ import { useEffect, useEffectEvent } from 'react';
 import { TILE_SIZE_PX } from '@/core/geo/mercator';
 import { useCanFetch, useMapLayers } from '@/hooks/useMapLayers';
 import { useLayerStore } from '@/stores/layerStore';
-import { GRID_TILE_BASE64 } from '@/style/gridTile';
 import type { MapViewport } from '@/types/geo';
 import type { MapLayer } from '@/types/layers';
 import { storedTilesUrl } from './webTileProtocol';
 
 /** From the bottom up, beneath every other layer of the map. */
-const SLOTS = ['grid', 'base', 'overlay'] as const;
+const SLOTS = ['base', 'overlay'] as const;
 type Slot = (typeof SLOTS)[number];
 
 function layerAbove(map: MapLibre, slot: Slot): string | undefined {
@@ -20,18 +19,6 @@ function layerAbove(map: MapLibre, slot: Slot): string | undefined {
 /** Layers stay on the map from screen to screen, and their tiles with them. */
 const shownLayers: Partial<Record<Slot, MapLayer>> = {};
 const couldFetch: Partial<Record<Slot, boolean>> = {};
-
-async function addGrid(map: MapLibre): Promise<void> {
-  const image = new Image();
-  image.src = `data:image/png;base64,${GRID_TILE_BASE64}`;
-  await image.decode();
-  if (map.hasImage('grid')) return;
-  map.addImage('grid', image);
-  map.addLayer(
-    { id: 'grid', type: 'background', paint: { 'background-pattern': 'grid' } },
-    layerAbove(map, 'grid'),
-  );
-}
 
 function useRasterLayer(
   map: MapLibre | null,
@@ -69,13 +56,10 @@ function useRasterLayer(
   }, [map, slot, canFetch]);
 }
 
-/** The grid, the base layer and the overlay, all read through the tile store. */
+/** The base layer and the overlay, both read through the tile store. */
 export function useWebTileLayers(map: MapLibre | null, viewport: MapViewport): void {
   const { base, overlay } = useMapLayers(viewport);
   const overlayOpacity = useLayerStore((state) => state.overlayOpacity);
-  useEffect(() => {
-    if (map) void addGrid(map);
-  }, [map]);
   useRasterLayer(map, 'base', base, 1);
   useRasterLayer(map, 'overlay', overlay, overlayOpacity);
 }

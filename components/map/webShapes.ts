@@ -1,5 +1,11 @@
 import type { Feature, Geometry } from 'geojson';
-import type { GeoJSONSource, LayerSpecification, Map as MapLibre, Point } from 'maplibre-gl';
+import type {
+  FillLayerSpecification,
+  GeoJSONSource,
+  LineLayerSpecification,
+  Map as MapLibre,
+  Point,
+} from 'maplibre-gl';
 import { destination, wrapLon } from '@/core/geo/sphere';
 import { colors } from '@/style/theme';
 import type { LatLon } from '@/types/geo';
@@ -13,7 +19,8 @@ import {
 
 const HIT_PX = 10;
 const CIRCLE_SIDES = 48;
-type Source = 'accuracy' | 'areas';
+const SOURCES = ['accuracy', 'areas', 'lines'] as const;
+type Source = (typeof SOURCES)[number];
 
 const stroke = { 'line-color': ['get', 'color'], 'line-width': ['get', 'width'] };
 const fill = { 'fill-color': ['get', 'color'], 'fill-opacity': ['get', 'opacity'] };
@@ -45,13 +52,21 @@ const LAYERS = [
     filter: ['get', 'isDashed'],
     paint: { ...stroke, 'line-dasharray': [2, 1.5] },
   },
-] as LayerSpecification[];
+] as (FillLayerSpecification | LineLayerSpecification)[];
 
 export function addShapeLayers(map: MapLibre): void {
-  for (const source of ['accuracy', 'areas', 'lines']) {
+  for (const source of SOURCES) {
     map.addSource(source, { type: 'geojson', data: { type: 'FeatureCollection', features: [] } });
   }
   LAYERS.forEach((layer) => map.addLayer(layer));
+  SOURCES.forEach((source) => showSource(map, source, false));
+}
+
+/** MapLibre masks the whole canvas twice a frame for each source on show, even an empty one. */
+function showSource(map: MapLibre, source: Source, isShown: boolean): void {
+  for (const { id } of LAYERS.filter((layer) => layer.source === source)) {
+    map.setLayoutProperty(id, 'visibility', isShown ? 'visible' : 'none');
+  }
 }
 
 /** Longitudes run on past 180°, or MapLibre would draw the long way round the world. */
@@ -70,6 +85,7 @@ function draw(map: MapLibre, source: Source, features: Omit<Feature, 'type'>[]):
     type: 'FeatureCollection',
     features: features.map((feature) => ({ type: 'Feature', ...feature })),
   });
+  showSource(map, source, features.length > 0);
 }
 
 /** The lines on the map, from the bottom up. A line's place in this list is its feature's id. */
@@ -91,6 +107,7 @@ export function drawLines(map: MapLibre, lines: readonly MapLine[]): void {
     return [{ type: 'Feature', id: order, geometry, properties }];
   });
   drawnLines = lines;
+  showSource(map, 'lines', lines.length > 0);
   if (add.length + remove.length > 0)
     map.getSource<GeoJSONSource>('lines')?.updateData({ remove, add });
 }
@@ -114,6 +131,21 @@ export function drawAccuracy(map: MapLibre, accuracy?: { center: LatLon; radiusM
   draw(map, 'accuracy', [
     { geometry: ringOf(rim), properties: { color: colors.blue, opacity: ACCURACY_OPACITY } },
   ]);
+}
+
+/** Has every layer draw something and clear it, on a map that is centred on 0°, 0°. */
+export async function drawSamples(map: MapLibre): Promise<void> {
+  const geometry = ringOf([0, 120, 240].map((deg) => destination({ lat: 0, lon: 0 }, deg, 1e6)));
+  const look = { color: colors.blue, opacity: AREA_FILL_OPACITY, width: LINE_WIDTH_PX, order: 0 };
+  const samples = [false, true].map((isDashed) => ({
+    geometry,
+    properties: { ...look, isDashed },
+  }));
+  for (const source of SOURCES) {
+    draw(map, source, samples);
+    await map.once('idle');
+    draw(map, source, []);
+  }
 }
 
 /** The handler of the topmost pressable line or area under the pointer. */

@@ -2,10 +2,12 @@ import { addProtocol } from 'maplibre-gl';
 import { TILE_SIZE_PX } from '@/core/geo/mercator';
 import { layerOf } from '@/services/tiles/CatalogueService';
 import { loadTile, type TilePicture } from '@/services/tiles/TileViewService';
+import { GRID_TILE_BASE64 } from '@/style/gridTile';
 import type { TileAddress } from '@/types/layers';
 
 const PROTOCOL = 'stored';
 const WANTED_MS = 10_000;
+const GRID_IMAGE = Uint8Array.from(atob(GRID_TILE_BASE64), (char) => char.charCodeAt(0));
 
 export const storedTilesUrl = (layerId: string) => `${PROTOCOL}://${layerId}/{z}/{x}/{y}`;
 
@@ -32,8 +34,10 @@ addProtocol(PROTOCOL, async ({ url }, { signal }) => {
   const picture: TilePicture = layer
     ? await loadTile(layer, tile, () => !signal.aborted && Date.now() < wantedUntilMs)
     : { image: null, source: tile };
+  // The grid comes as a tile, since a layer of its own would be painted under the whole map.
+  const isGrid = !picture.image && !layer?.isOverlay;
   return {
-    data: await draw(picture, tile),
+    data: await draw(isGrid ? { image: GRID_IMAGE, source: tile } : picture, tile),
     // MapLibre asks again for an expired tile while it is in view, and forgets it once it is not.
     cacheControl: picture.askAgainInS ? `max-age=${picture.askAgainInS}` : undefined,
   };

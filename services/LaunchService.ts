@@ -1,4 +1,5 @@
 import { startChoiceKeys } from '@/platform/choiceKeys';
+import { isInFront, watchInFront } from '@/platform/lifecycle';
 import { watchConnection } from '@/platform/network';
 import { keepAppForOffline } from '@/platform/offlineShell';
 import { claimTab } from '@/platform/singleTab';
@@ -9,6 +10,7 @@ import { startAccount } from './account/AccountService';
 import { database } from './database/database';
 import { startFollower } from './following/FollowService';
 import { startGpxIntake } from './gpx/GpxImportService';
+import { setScreenShown } from './pacing';
 import { startPlaceLinks } from './places/PlaceSharingService';
 import { startRecorder } from './recording/RecordingService';
 import { startSync } from './sync/SyncService';
@@ -29,6 +31,8 @@ async function launch(): Promise<void> {
   await claimTab();
   await Promise.all([persistedStoresLoaded(), database.exec('SELECT 1')]);
   watchConnection((connection) => useConnectionStore.setState(connection));
+  setScreenShown(isInFront());
+  watchInFront(setScreenShown);
   await startAccount();
   // The screens wait for none of these, and one that fails does not stop the others.
   Object.entries(JOBS).forEach(async ([name, start]) => {

@@ -1,6 +1,4 @@
-import { finish } from '@/core/steps';
 import { keyValue } from '@/platform/keyValue';
-import { isInFront } from '@/platform/lifecycle';
 import { database } from '@/services/database/database';
 import { uploadQueueKey } from '@/services/sync/UploadQueue';
 import { announceChanged, announceEdited } from '@/stores/libraryStore';
@@ -30,8 +28,7 @@ export function saveRecord<K extends RecordKind>(kind: K, draft: Draft<K>): Prom
 
 /** Null for a record that is deleted, or belongs to another account. */
 export function loadRecord<K extends RecordKind>(kind: K, id: string): Promise<RecordOf<K> | null> {
-  // Pacing needs timers, which Android stops in the background.
-  return isInFront() ? recordStore.load(kind, id) : recordStore.load(kind, id, finish);
+  return recordStore.load(kind, id);
 }
 
 /** Loads one record again and again, reading its points only when it has changed. */

@@ -1,5 +1,4 @@
 import { intersects } from '@/core/geo/bounds';
-import type { Steps } from '@/core/steps';
 import type { QueuedDatabase } from '@/services/database/QueuedDatabase';
 import { runPaced } from '@/services/pacing';
 import type { Bounds } from '@/types/geo';
@@ -58,17 +57,13 @@ export class RecordStore {
     });
   }
 
-  async load<K extends RecordKind>(
-    kind: K,
-    id: string,
-    run: <Result>(steps: Steps<Result>) => Result | Promise<Result> = runPaced,
-  ): Promise<RecordOf<K> | null> {
+  async load<K extends RecordKind>(kind: K, id: string): Promise<RecordOf<K> | null> {
     const [row] = await this.database.all<WholeRow>(
       `SELECT records.*, geometry FROM records LEFT JOIN record_shapes USING (key)
        WHERE ${SHOWN} AND kind = ? AND id = ?`,
       [this.owner, kind, id],
     );
-    return row ? run(unpackRecord<RecordOf<K>>(row)) : null;
+    return row ? runPaced(unpackRecord<RecordOf<K>>(row)) : null;
   }
 
   /** Differs whenever `load` would give something else. */

@@ -1,6 +1,8 @@
 import type { z } from 'zod';
+import { parseLineJson } from '@/core/lineJson';
 import { requestBody } from '@/platform/requestBody';
 import { SERVER_URL } from '@/platform/serverAddress';
+import { runPaced } from '@/services/pacing';
 import { showPaywall } from '@/stores/paywallStore';
 import { errorReplySchema } from '@/types/api';
 import { ApiError } from './ApiError';
@@ -54,14 +56,14 @@ export async function request<Reply = void>(
   const { status, text } = await exchange(path, options.token ?? session?.token, options);
   if (status >= 200 && status < 300) {
     if (!options.reply) return undefined as Reply;
-    const reply = readJson(text, options.reply);
+    const reply = await readJson(text, options.reply);
     if (reply === undefined) {
       throw new ApiError(0, 'bad_reply', 'The server’s answer could not be read. Try again later.');
     }
     return reply;
   }
 
-  const refusal = readJson(text, errorReplySchema)?.error;
+  const refusal = (await readJson(text, errorReplySchema))?.error;
   // A gateway or a hut's Wi-Fi portal refuses too, but not in our words, and with no lasting verdict.
   if (!refusal) {
     const lastingStatus = status === TOO_LARGE_FOR_PROXY ? status : 0;
@@ -85,6 +87,7 @@ async function exchange(path: string, token: string | undefined, options: Reques
     body === undefined
       ? options.rawBody
       : { contentType: 'application/json', content: JSON.stringify(body) };
+  const content = payload && (await runPaced(requestBody(payload.content)));
 
   const controller = new AbortController();
   const abort = () => controller.abort();
@@ -102,7 +105,7 @@ async function exchange(path: string, token: string | undefined, options: Reques
         ...bearerHeader(token),
         ...(payload && { 'Content-Type': payload.contentType }),
       },
-      body: payload && requestBody(payload.content),
+      body: content,
       signal: controller.signal,
     }).then(async (response) => ({ status: response.status, text: await response.text() }));
     return await Promise.race([aborted, answer]);
@@ -117,9 +120,9 @@ async function exchange(path: string, token: string | undefined, options: Reques
   }
 }
 
-function readJson<Value>(text: string, schema: z.ZodType<Value>): Value | undefined {
+async function readJson<Value>(text: string, schema: z.ZodType<Value>): Promise<Value | undefined> {
   try {
-    return schema.safeParse(JSON.parse(text)).data;
+    return schema.safeParse(await runPaced(parseLineJson(text))).data;
   } catch {
     return undefined;
   }

@@ -1,11 +1,13 @@
 import { Course } from '@/core/follow/Course';
 import type { Following, FollowSession } from '@/core/follow/session';
+import { parseLineJson, writeLineJson } from '@/core/lineJson';
 import type { QueuedDatabase } from '@/services/database/QueuedDatabase';
+import { runPaced } from '@/services/pacing';
 import type { Line } from '@/types/geo';
 
 /** Without times and accuracies, which are half of a recorded track's size. */
 const lineJson = ({ points, segmentStarts }: Line) =>
-  JSON.stringify({ points: points.map(({ lat, lon, ele }) => ({ lat, lon, ele })), segmentStarts });
+  writeLineJson({ points: points.map(({ lat, lon, ele }) => ({ lat, lon, ele })), segmentStarts });
 
 /** Keeps the one Follow under way on disk. */
 export class SessionStore {
@@ -19,15 +21,15 @@ export class SessionStore {
     );
     if (!row) return null;
     const session = JSON.parse(row.session) as FollowSession;
-    this.storedCourse = new Course(JSON.parse(row.line) as Line, session.activity);
+    const line = (await runPaced(parseLineJson(row.line))) as Line;
+    this.storedCourse = new Course(line, session.activity);
     return { course: this.storedCourse, session };
   }
 
   async save({ course, session }: Following): Promise<void> {
+    const line = course !== this.storedCourse && (await runPaced(lineJson(course.line)));
     await this.database.transaction(async (sql) => {
-      if (course !== this.storedCourse) {
-        await sql.run('REPLACE INTO follow_line VALUES (1, ?)', [lineJson(course.line)]);
-      }
+      if (line) await sql.run('REPLACE INTO follow_line VALUES (1, ?)', [line]);
       await sql.run('REPLACE INTO follow_session VALUES (1, ?)', [JSON.stringify(session)]);
     });
     this.storedCourse = course;

@@ -1,4 +1,6 @@
+import { parseLineJson, writeLineJson } from '@/core/lineJson';
 import type { Plan } from '@/core/route/plan';
+import { runPaced } from '@/services/pacing';
 import type { Sql } from '@/types/sql';
 
 export interface RouteDraft {
@@ -14,7 +16,7 @@ const OWNER = '(SELECT owner FROM library_state)';
 export async function loadDraft(sql: Sql, routeId = NEW_ROUTE): Promise<RouteDraft | null> {
   const query = `SELECT content FROM route_drafts WHERE owner = ${OWNER} AND subject = ?`;
   const [row] = await sql.all<{ content: string }>(query, [routeId]);
-  return row ? (JSON.parse(row.content) as RouteDraft) : null;
+  return row ? ((await runPaced(parseLineJson(row.content))) as RouteDraft) : null;
 }
 
 export async function storeDraft(
@@ -23,6 +25,9 @@ export async function storeDraft(
   routeId = NEW_ROUTE,
 ): Promise<void> {
   await (draft
-    ? sql.run(`REPLACE INTO route_drafts VALUES (${OWNER}, ?, ?)`, [routeId, JSON.stringify(draft)])
+    ? sql.run(`REPLACE INTO route_drafts VALUES (${OWNER}, ?, ?)`, [
+        routeId,
+        await runPaced(writeLineJson(draft)),
+      ])
     : sql.run(`DELETE FROM route_drafts WHERE owner = ${OWNER} AND subject = ?`, [routeId]));
 }

@@ -13,7 +13,7 @@ import {
   type Stamp,
   type WholeRow,
 } from '@/services/library/recordRows';
-import { letScreenDraw, runPaced } from '@/services/pacing';
+import { runPaced } from '@/services/pacing';
 import type { RecordRef } from '@/types/library';
 import type { Sql } from '@/types/sql';
 import type { Change, ChangesPage, WriteReply } from '@/types/sync';
@@ -147,8 +147,6 @@ export class SyncLedger {
 
   /** The records and the cursor are written together, so a crash skips nothing. */
   async applyPage(page: ChangesPage, nowMs: number): Promise<Arrival[]> {
-    // Parsing a long line has already held the screen for as long as it should.
-    if (page.changes.length > 0) await letScreenDraw();
     const incoming = await this.pack(page.changes);
     return this.database.transaction(async (sql) => {
       if (page.restart) {

@@ -7,3 +7,10 @@ export function finish<Result>(steps: Steps<Result>): Result {
   while (!step.done) step = steps.next();
   return step.value;
 }
+
+/** The steps as one part of a longer job, whose progress they take from `from` to `to`. */
+export function* within<Result>(from: number, to: number, steps: Steps<Result>): Steps<Result> {
+  let step = steps.next();
+  for (; !step.done; step = steps.next()) yield from + (to - from) * step.value;
+  return step.value;
+}

@@ -1,5 +1,6 @@
 import fc from 'fast-check';
-import { expect, test } from 'vitest';
+import { XMLParser } from 'fast-xml-parser';
+import { expect, test, vi } from 'vitest';
 import { finish } from '@/core/steps';
 import { faultOf } from '@/core/sync/recordRules';
 import { gpxDocument, longHikeGpx, ONE_TRACK_TWO_WAYPOINTS } from '@/e2e/support/gpxFiles';
@@ -11,6 +12,7 @@ import { PointRun } from './PointRun';
 import { contentOf, readGpx, readGpxText } from './readGpx';
 import { WaypointRun } from './WaypointRun';
 import { childrenOf, parseXml } from './xml';
+import { parseXmlInPieces } from './xmlPieces';
 
 /** The whole document through fast-xml-parser, with nothing lifted out. */
 function fullParse(text: string) {
@@ -112,6 +114,58 @@ test('the fast path reads what the full parse reads', () => {
   );
 });
 
+/** Leaves out empty texts, which an element has or not by how its tags were written. */
+const treeOf = (parse: () => object) =>
+  JSON.parse(JSON.stringify(outcomeOf(parse), (_, value) => (value === '' ? undefined : value)));
+
+function expectSameInPieces(text: string, pieceChars: number) {
+  expect(
+    treeOf(() => finish(parseXmlInPieces(text, (line) => line, pieceChars))),
+    text,
+  ).toEqual(treeOf(() => parseXml(text, (line) => line)));
+}
+
+test('a document that is cut into pieces gives the same tree, wherever the cuts fall', () => {
+  fc.assert(fc.property(document, fc.integer({ min: 1, max: 200 }), expectSameInPieces), {
+    seed: 8,
+    numRuns: 300,
+  });
+  const odd = `<!DOCTYPE gpx >\r\n<gpx a='>'><name>a &amp; b & &#233;&#x1F600;\r\nc<?pi <b>?></name ></gpx>`;
+  for (let pieceChars = 1; pieceChars < 30; pieceChars++) {
+    expectSameInPieces(odd, pieceChars);
+  }
+});
+
+const POINTS = '<trkpt lat="1" lon="2"/><trkpt lat="1.1" lon="2"/>';
+const EXTRAS = '<x:segment id="12345" types="0,1"/>\n'.repeat(5000);
+test.each([
+  [
+    'a route kept in extensions',
+    `<trk><trkseg>${POINTS}<extensions>${EXTRAS}</extensions></trkseg></trk>`,
+  ],
+  [
+    'extensions in one point',
+    `<rte><rtept lat="1" lon="2"><extensions>${EXTRAS}</extensions></rtept></rte>`,
+  ],
+  ['a long description', `<wpt lat="1" lon="2"><desc>${'&lt;é\r\n'.repeat(30_000)}</desc></wpt>`],
+  ['many tracks', `<trk><name>A</name><trkseg>${POINTS}</trkseg></trk>`.repeat(3000)],
+])('%s reaches the parser in small pieces', (_, body) => {
+  const text = gpxDocument(body);
+  const expected = fullParse(text);
+  const parse = vi.spyOn(XMLParser.prototype, 'parse');
+  expect(finish(readGpxText(text))).toEqual(expected);
+  expect(Math.max(...parse.mock.calls.map(([xml]) => xml.length))).toBeLessThan(25_000);
+  parse.mockRestore();
+});
+
+test('damage deep in a long stretch without points is reported on its own line', () => {
+  const text = gpxDocument(
+    `<trk><trkseg>\n${POINTS.replace('><', '>\n<')}\n${EXTRAS}</oops>\n${EXTRAS}</trkseg></trk>`,
+  );
+  const line = text.split('\n').indexOf('</oops>') + 1;
+  expect(() => finish(readGpxText(text))).toThrow(`damaged near line ${line}.`);
+});
+
 test('points as watches write them take the fast path, across many steps', () => {
   const text = longHikeGpx(1000, { hasSensors: true });
   expect(text.match(new RegExp(plainPointPattern('', 'trkpt').source, 'g'))).toHaveLength(1000);
@@ -161,7 +215,7 @@ test('10,000 mutated files are refused with a message, or read as the full parse
     for (let count = 1 + random.int(2); count > 0; count--) bytes = mutate(bytes, random);
     const content = outcomeOf(() => readGpx(bytes));
     if (content === 'refused') continue;
-    accepted++;
+    if (accepted++ % 4 === 0) expectSameInPieces(bytes.toString().replace(/[^>]*$/, ''), 40);
     expect(content, bytes.toString()).toEqual(
       outcomeOf(() => fullParse(bytes.toString().replace(/[^>]*$/, ''))),
     );

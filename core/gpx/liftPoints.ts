@@ -1,9 +1,10 @@
-import type { Steps } from '@/core/steps';
+import { within, type Steps } from '@/core/steps';
 import { endOfPoint, findPointTag, type PointTag } from './findPoints';
 import { addPlainPoint, plainPointPattern } from './plainPoint';
 import { PointRun } from './PointRun';
 import { WaypointRun } from './WaypointRun';
-import { childrenOf, countLines, damagedAt, parseXml } from './xml';
+import { childrenOf, countLines, damagedAt } from './xml';
+import { parseXmlInPieces } from './xmlPieces';
 
 const PATTERN_STEP_CHARS = 32_000;
 const PARSER_STEP_CHARS = 4000;
@@ -39,10 +40,14 @@ function readByPattern(text: string, start: number, pattern: RegExp, run: PointR
   return end;
 }
 
-function readByParser(text: string, { start, prefix, tag }: PointTag, run: PointRun): number {
-  let end = endOfPoint(text, start);
+function* readByParser(
+  text: string,
+  { start, prefix, tag }: PointTag,
+  run: PointRun,
+): Steps<number> {
+  let end = yield* endOfPoint(text, start);
   while (end - start < PARSER_STEP_CHARS) {
-    const next = findPointTag(text, end);
+    const next = yield* findPointTag(text, end);
     if (
       next?.tag !== tag ||
       next.prefix !== prefix ||
@@ -50,12 +55,13 @@ function readByParser(text: string, { start, prefix, tag }: PointTag, run: Point
       !isBlank(text, end, next.start)
     )
       break;
-    end = endOfPoint(text, next.start);
+    end = yield* endOfPoint(text, next.start);
   }
-  const parsed = parseXml(
+  const parsing = parseXmlInPieces(
     `<run>${text.slice(start, end)}</run>`,
     (line) => countLines(text, start) + line - 1,
   );
+  const parsed = yield* within(start / text.length, end / text.length, parsing);
   for (const element of childrenOf(childrenOf(parsed, 'run')[0], tag)) run.addElement(element);
   return end;
 }
@@ -88,7 +94,11 @@ export function* liftPoints(text: string): Steps<LiftedDocument> {
   const spans: Span[] = [];
   const patterns = new Map<string, RegExp>();
   let position = 0;
-  for (let found = findPointTag(text, 0); found; found = findPointTag(text, position)) {
+  for (
+    let found = yield* findPointTag(text, 0);
+    found;
+    found = yield* findPointTag(text, position)
+  ) {
     const { start, prefix, tag } = found;
     if (found.isClosing) throw damagedAt(countLines(text, start));
     const name = prefix + tag;
@@ -103,7 +113,7 @@ export function* liftPoints(text: string): Steps<LiftedDocument> {
       if (!patterns.has(name)) patterns.set(name, plainPointPattern(prefix, tag));
       position = readByPattern(text, start, patterns.get(name)!, span.run);
     }
-    if (position === start) position = readByParser(text, found, span.run);
+    if (position === start) position = yield* readByParser(text, found, span.run);
     span.end = position;
     yield position / text.length;
   }

@@ -1,5 +1,5 @@
 import { LINE_NAME_MAX_CHARS } from '@/config/limits';
-import { finish, type Steps } from '@/core/steps';
+import { finish, within, type Steps } from '@/core/steps';
 import type { RoutePoint } from '@/types/records';
 import { GpxError, type GpxContent, type GpxLosses } from './content';
 import { decodeGpx } from './decodeGpx';
@@ -7,7 +7,8 @@ import { liftPoints, RUN_ATTRIBUTE } from './liftPoints';
 import type { PointRun } from './PointRun';
 import { activityOfType } from './vocabulary';
 import { WaypointRun } from './WaypointRun';
-import { attributeOf, childrenOf, parseXml, textOf, type XmlElement } from './xml';
+import { attributeOf, childrenOf, textOf, type XmlElement } from './xml';
+import { parseXmlInPieces } from './xmlPieces';
 import { nameFrom } from './xmlText';
 
 type RunsOf = (parent: XmlElement, tag: string) => PointRun[];
@@ -15,6 +16,8 @@ type RunsOf = (parent: XmlElement, tag: string) => PointRun[];
 const ROOT_END = /<\/([\w-]+:)?gpx\s*>|<([\w-]+:)?gpx\b[^<>]*\/>/;
 /** Leaves room for comments after the root. */
 const TAIL_CHARS = 4096;
+/** Of the progress bar. Most files are nearly all points. */
+const LIFTING_SHARE = 0.9;
 
 const hasPoints = (runs: PointRun[]) => runs.some((run) => run.points.length > 0);
 
@@ -94,8 +97,13 @@ function untilLastTag(text: string): string {
 }
 
 export function* readGpxText(text: string): Steps<GpxContent> {
-  const { outline, runs, lineInFile } = yield* liftPoints(untilLastTag(text));
-  return contentOf(parseXml(outline, lineInFile), (parent, tag) =>
+  const { outline, runs, lineInFile } = yield* within(
+    0,
+    LIFTING_SHARE,
+    liftPoints(untilLastTag(text)),
+  );
+  const document = yield* within(LIFTING_SHARE, 1, parseXmlInPieces(outline, lineInFile));
+  return contentOf(document, (parent, tag) =>
     childrenOf(parent, tag).flatMap(
       (element) => runs[Number(attributeOf(element, RUN_ATTRIBUTE))] ?? [],
     ),

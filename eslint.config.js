@@ -32,6 +32,11 @@ const bareText = {
   message: 'Use components/ui/Text, which keeps large text within bounds.',
 };
 const impure = { regex: '^(react|expo|node:|zustand)', message: 'No React, Expo or I/O here.' };
+const staleEffectEvent = {
+  selector:
+    'CallExpression[callee.name=/^(memo|forwardRef)$/] CallExpression[callee.name="useEffectEvent"]',
+  message: 'React 19.2 never renews the effect events of a memoised component. Memoise a wrapper.',
+};
 
 const restrict = (folder, patterns) => ({
   files: [`${folder}/**`],
@@ -55,7 +60,7 @@ module.exports = defineConfig([
       ].map((rule) => [`import/${rule}`, 'off']),
     ),
   },
-  { rules: { 'no-empty': 'error' } },
+  { rules: { 'no-empty': 'error', 'no-restricted-syntax': ['error', staleEffectEvent] } },
   {
     files: ['**/*.ts', '**/*.tsx'],
     ignores: TESTS,

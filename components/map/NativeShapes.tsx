@@ -96,8 +96,7 @@ interface NativePinProps extends MapPin {
   onGroundPress?: (position: LatLon) => void;
 }
 
-/** Give it a new key when its look changes: the snapshot is taken once. */
-export const NativePin = memo(function NativePin(props: NativePinProps) {
+function Pin(props: NativePinProps) {
   const { position, look, label, rotationDeg, onPress, onDrag, onDragEnd, onGroundPress } = props;
   const coordinate = toLatLng(position);
   const [isFresh, setIsFresh] = useState(true);
@@ -140,4 +139,12 @@ export const NativePin = memo(function NativePin(props: NativePinProps) {
       </View>
     </Marker>
   );
+}
+
+/**
+ * Give it a new key when its look changes: the snapshot is taken once. It only wraps `Pin`, since
+ * React 19.2 never renews the effect events of a memoised component.
+ */
+export const NativePin = memo(function NativePin(props: NativePinProps) {
+  return <Pin {...props} />;
 });

@@ -78,6 +78,23 @@ test('a pin whose move is refused goes back', async () => {
   expect(drawn('map-pin:middle').coordinate.latitude).toBe(TRAILHEAD.lat);
 });
 
+test('a pin stays where it was moved to, and goes back there from a refused move', async () => {
+  const look = { kind: 'midpoint', color: 'red' };
+  const pinAt = (position) => ({ pins: [{ id: 'middle', position, look, onDragEnd() {} }] });
+  const dropAt = (latitude: number) =>
+    fireEvent(screen.getByTestId('map-pin:middle'), 'dragEnd', {
+      nativeEvent: { coordinate: { latitude, longitude: 2 } },
+    });
+  const map = await showMap(pinAt(TRAILHEAD));
+  act(() => {
+    dropAt(1);
+    map.update(pinAt({ lat: 1, lon: 2 }));
+  });
+  expect(drawn('map-pin:middle').coordinate.latitude).toBe(1);
+  dropAt(5);
+  expect(drawn('map-pin:middle').coordinate.latitude).toBe(1);
+});
+
 test('a screen that was covered before its map had started comes back with its shapes', async () => {
   const map = mountMap({ lines: [line('track')] });
   map.screenEvents.blur();

@@ -1,5 +1,5 @@
 import { type Map as MapLibre, Marker } from 'maplibre-gl';
-import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { memo, useEffect, useEffectEvent, useRef, useState } from 'react';
 import { createPortal } from 'react-dom';
 import { wrapLon } from '@/core/geo/sphere';
 import type { MapPin } from '@/types/map';
@@ -10,7 +10,7 @@ interface WebPinProps extends MapPin {
   map: MapLibre;
 }
 
-export function WebPin({ map, id, position, label, look, rotationDeg, ...handlers }: WebPinProps) {
+function Pin({ map, id, position, label, look, rotationDeg, ...handlers }: WebPinProps) {
   const [marker] = useState(
     () =>
       new Marker({
@@ -83,3 +83,8 @@ export function WebPin({ map, id, position, label, look, rotationDeg, ...handler
     marker.getElement(),
   );
 }
+
+/** Two components, since React 19.2 never renews the effect events of one that is memoised. */
+export const WebPin = memo(function WebPin(props: WebPinProps) {
+  return <Pin {...props} />;
+});

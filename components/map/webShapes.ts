@@ -19,12 +19,21 @@ import {
 
 const HIT_PX = 10;
 const CIRCLE_SIDES = 48;
+/** Wider than any line. MapLibre's own 128 px would draw most lines twice over. */
+const TILE_MARGIN_PX = 16;
+/** Bends under 60° are mitred, which looks the same and takes fewer triangles. */
+const ROUND_LIMIT = 1.15;
 const SOURCES = ['accuracy', 'areas', 'lines'] as const;
 type Source = (typeof SOURCES)[number];
 
 const stroke = { 'line-color': ['get', 'color'], 'line-width': ['get', 'width'] };
 const fill = { 'fill-color': ['get', 'color'], 'fill-opacity': ['get', 'opacity'] };
-const rounded = { 'line-cap': 'round', 'line-join': 'round', 'line-sort-key': ['get', 'order'] };
+const rounded = {
+  'line-cap': 'round',
+  'line-join': 'round',
+  'line-round-limit': ROUND_LIMIT,
+  'line-sort-key': ['get', 'order'],
+};
 
 const LAYERS = [
   { id: 'accuracy', source: 'accuracy', type: 'fill', paint: fill },
@@ -56,7 +65,8 @@ const LAYERS = [
 
 export function addShapeLayers(map: MapLibre): void {
   for (const source of SOURCES) {
-    map.addSource(source, { type: 'geojson', data: { type: 'FeatureCollection', features: [] } });
+    const data = { type: 'FeatureCollection' as const, features: [] };
+    map.addSource(source, { type: 'geojson', data, buffer: TILE_MARGIN_PX });
   }
   LAYERS.forEach((layer) => map.addLayer(layer));
   SOURCES.forEach((source) => showSource(map, source, false));

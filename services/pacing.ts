@@ -1,6 +1,8 @@
 import type { Steps } from '@/core/steps';
 
 const SLICE_MS = 25;
+/** Short, since the caller may already have held the screen for a while. */
+const FIRST_SLICE_MS = 5;
 
 // A background task may be all of the app that runs.
 let isScreenShown = false;
@@ -30,13 +32,16 @@ export async function runPaced<Result>(
   steps: Steps<Result>,
   onProgress?: (fraction: number) => void,
 ): Promise<Result> {
-  let sliceEnd = performance.now() + SLICE_MS;
-  for (let step = steps.next(); ; step = steps.next()) {
-    if (step.done) return step.value;
-    if (performance.now() >= sliceEnd) {
-      onProgress?.(step.value);
-      await letScreenDraw();
-      sliceEnd = performance.now() + SLICE_MS;
-    }
+  const startMs = performance.now();
+  let sliceEndMs = startMs + FIRST_SLICE_MS;
+  let step = steps.next();
+  for (; !step.done; step = steps.next()) {
+    if (performance.now() < sliceEndMs) continue;
+    onProgress?.(step.value);
+    await letScreenDraw();
+    sliceEndMs = performance.now() + SLICE_MS;
   }
+  // What the caller does with a long job's result is seldom short.
+  if (performance.now() - startMs > FIRST_SLICE_MS) await letScreenDraw();
+  return step.value;
 }

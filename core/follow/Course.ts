@@ -29,8 +29,8 @@ export class Course {
   readonly isLoop: boolean;
   readonly hasHeights: boolean;
   readonly gaps: Gap[];
-  readonly index: LineIndex;
   private readonly measures: LineMeasures;
+  private builtIndex: LineIndex | undefined;
 
   constructor(
     readonly line: Line,
@@ -40,7 +40,6 @@ export class Course {
     this.measures = measureLine(line);
     this.lengthM = this.measures.distanceM;
     if (this.lengthM === 0) throw new Error('This line has no length, so it cannot be followed.');
-    this.index = new LineIndex(line, this.measures.distanceAtM);
     this.hasHeights = points.some((point) => point.ele != null);
     this.gaps = segmentStarts
       .filter((start) => start < points.length)
@@ -53,6 +52,11 @@ export class Course {
     this.isLoop =
       haversineM(closing.from, closing.to) <= Math.min(LOOP_GAP_M, this.lengthM * LOOP_GAP_SHARE);
     if (this.isLoop) this.gaps.unshift(closing);
+  }
+
+  /** Built for the first fix, since a course that is only looked at needs none. */
+  get index(): LineIndex {
+    return (this.builtIndex ??= new LineIndex(this.line, this.measures.distanceAtM));
   }
 
   /** The index of the last point at or before a place, short of the line's final point. */

@@ -16,16 +16,20 @@ export function wrapBounds({ s, w, n, e }: Bounds): Bounds {
 
 /** The box round at least one point, taking the short way from each point to the next. */
 export function boundsOf(points: readonly LatLon[]): Bounds {
-  const box = { s: Infinity, w: Infinity, n: -Infinity, e: -Infinity };
+  let s = Infinity;
+  let w = Infinity;
+  let n = -Infinity;
+  let e = -Infinity;
   let lon = points[0]?.lon ?? 0;
-  for (const point of points) {
+  for (let index = 0; index < points.length; index++) {
+    const point = points[index]!;
     lon = point.lon + 360 * Math.round((lon - point.lon) / 360);
-    if (point.lat < box.s) box.s = point.lat;
-    if (point.lat > box.n) box.n = point.lat;
-    if (lon < box.w) box.w = lon;
-    if (lon > box.e) box.e = lon;
+    if (point.lat < s) s = point.lat;
+    if (point.lat > n) n = point.lat;
+    if (lon < w) w = lon;
+    if (lon > e) e = lon;
   }
-  return wrapBounds(box);
+  return wrapBounds({ s, w, n, e });
 }
 
 function spansLon({ w, e }: Bounds, lon: number): boolean {

@@ -1,6 +1,8 @@
+import type { Activity } from '@/config/choices';
 import { Course } from '@/core/follow/Course';
 import type { Following, FollowSession } from '@/core/follow/session';
 import { parseLineJson, writeLineJson } from '@/core/lineJson';
+import type { Steps } from '@/core/steps';
 import type { QueuedDatabase } from '@/services/database/QueuedDatabase';
 import { runPaced } from '@/services/pacing';
 import type { Line } from '@/types/geo';
@@ -8,6 +10,14 @@ import type { Line } from '@/types/geo';
 /** Without times and accuracies, which are half of a recorded track's size. */
 const lineJson = ({ points, segmentStarts }: Line) =>
   writeLineJson({ points: points.map(({ lat, lon, ele }) => ({ lat, lon, ele })), segmentStarts });
+
+function* readCourse(json: string, activity: Activity): Steps<Course> {
+  const course = new Course((yield* parseLineJson(json)) as Line, activity);
+  yield 1;
+  // Built here, or it would be in the middle of drawing the screen.
+  void course.index;
+  return course;
+}
 
 /** Keeps the one Follow under way on disk. */
 export class SessionStore {
@@ -21,8 +31,7 @@ export class SessionStore {
     );
     if (!row) return null;
     const session = JSON.parse(row.session) as FollowSession;
-    const line = (await runPaced(parseLineJson(row.line))) as Line;
-    this.storedCourse = new Course(line, session.activity);
+    this.storedCourse = await runPaced(readCourse(row.line, session.activity));
     return { course: this.storedCourse, session };
   }
 

@@ -2,6 +2,7 @@ import { expect, test, vi } from 'vitest';
 import { addWaypoint } from '@/core/route/edits';
 import { openTestDatabase } from '@/e2e/support/nodeSqlite';
 import { offset } from '@/e2e/support/walks';
+import { database } from '@/services/database/database';
 import { openRouteEditing } from './RouteEditingService';
 
 vi.mock('@/platform/ids', () => ({}));
@@ -21,4 +22,22 @@ test('a draft that has come back counts as kept before any edit', async () => {
   planner.run(true);
   expect(planner.store.getState().plan.start).not.toBeNull();
   await expect.poll(() => stored.getState().plan).toBe(planner.store.getState().plan);
+});
+
+test('a plan that is redone while its draft is being replaced does not count as kept yet', async () => {
+  const { planner, stored } = await openRouteEditing();
+  planner.apply(addWaypoint(offset(0, 500), 'freehand'));
+  const { plan } = planner.store.getState();
+  await expect.poll(() => stored.getState().plan).toBe(plan);
+
+  let endWrite;
+  const slowWrite = new Promise<any>((resolve) => (endWrite = resolve));
+  const write = vi.spyOn(database, 'run').mockReturnValueOnce(slowWrite);
+  planner.undo();
+  await expect.poll(() => write.mock.calls).toHaveLength(1);
+  planner.redo();
+  expect(stored.getState().plan).not.toBe(plan);
+
+  endWrite();
+  await expect.poll(() => stored.getState().plan).toBe(plan);
 });

@@ -113,6 +113,8 @@ export class RouteEditing {
         const draft = this.hasChanges(written)
           ? { plan: settle(written.plan, written.layout), basedOn }
           : null;
+        // The plan on disk is about to be replaced, though a redo may bring it back on screen.
+        if (written.plan !== this.stored.getState().plan) this.stored.setState({ plan: null });
         await storeDraft(database, draft, this.original?.id);
         this.stored.setState({ plan: written.plan });
       }

@@ -1,5 +1,5 @@
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
-import { useState } from 'react';
+import { useDeferredValue, useState } from 'react';
 import { GuidanceView } from '@/components/follow/GuidanceView';
 import { StartView } from '@/components/follow/StartView';
 import { Page } from '@/components/ui/Page';
@@ -34,8 +34,11 @@ export function FollowScreen({
   const [last, setLast] = useState(current);
   if (current && current !== last) setLast(current);
   const following = current ?? (navigation.isFocused() ? null : last);
+  const isUnderWay = following?.session.routeId === params.id;
+  // Deferred, so that guidance along a long line is first drawn in slices.
+  const showsGuidance = useDeferredValue(isUnderWay, false);
 
-  if (following?.session.routeId === params.id) return <GuidanceView following={following} />;
+  if (isUnderWay && showsGuidance) return <GuidanceView following={following} />;
   return (
     <BeforeStart
       key={params.id}

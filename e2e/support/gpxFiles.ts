@@ -45,6 +45,15 @@ export function longHikeGpx(
   return gpxDocument(`<trk><name>${name}</name><trkseg>\n${points.join('\n')}\n</trkseg></trk>`);
 }
 
+/** A short track whose planner kept its own route in extensions, as OsmAnd does. 120,000 are 9.4 MB. */
+export function plannerExtensionsGpx(segmentCount: number) {
+  const segment = '<osmand:segment id="12345" length="3" segmentTime="1.2" speed="1" types="0"/>\n';
+  return longHikeGpx(1000, { name: 'Planned hike' }).replace(
+    '</trkseg>',
+    `<extensions><osmand:route>${segment.repeat(segmentCount)}</osmand:route></extensions></trkseg>`,
+  );
+}
+
 export function manyWaypointsGpx(count: number) {
   const random = seededRandom(count);
   const waypoints = Array.from(

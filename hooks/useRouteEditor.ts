@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useCallback, useEffect, useState } from 'react';
 import { useStore } from 'zustand';
 import type { Activity } from '@/config/choices';
 import { metresPerPixel } from '@/core/geo/mercator';
@@ -31,10 +31,19 @@ export function useRouteEditor(editing: RouteEditing) {
 
   const mode: LegMode = isOnline && !isStroking ? chosenMode : 'freehand';
   const selected = selection?.plan === state.plan ? selection.index : null;
-  const apply = (edit: edits.Edit) => {
-    setSelection(null);
-    if (!planner.apply(edit)) notify(`A route can have ${numberText(PLAN_MAX_LEGS)} legs at most.`);
-  };
+  const apply = useCallback(
+    (edit: edits.Edit) => {
+      setSelection(null);
+      if (!planner.apply(edit))
+        notify(`A route can have ${numberText(PLAN_MAX_LEGS)} legs at most.`);
+    },
+    [planner],
+  );
+  // Stays the same between edits, as every marker's pin holds it.
+  const add = useCallback(
+    (position: LatLon) => apply(edits.addWaypoint(position, mode)),
+    [apply, mode],
+  );
 
   return {
     ...state,
@@ -51,7 +60,7 @@ export function useRouteEditor(editing: RouteEditing) {
       if (isOnline) usePlannerStore.setState({ mode: next });
     },
     toggleStroking: () => setIsStroking(!isStroking),
-    add: (position: LatLon) => apply(edits.addWaypoint(position, mode)),
+    add,
     addStroke(stroke: LatLon[], { center, zoom }: Camera) {
       const toleranceM = metresPerPixel(center.lat, zoom) * STROKE_TOLERANCE_PX;
       apply(edits.addStroke(simplify(stroke, toleranceM)));

@@ -42,22 +42,6 @@ function Pin({ map, id, position, label, look, rotationDeg, ...handlers }: WebPi
   }, [marker, position, drops]);
 
   useEffect(() => {
-    const stop = new AbortController();
-    const element = marker.addTo(map).getElement();
-    const subscriptions = [
-      marker.on('drag', () => report('onDrag')),
-      marker.on('dragend', () => report('onDragEnd')),
-    ];
-    element.addEventListener('click', (event) => press(event), stop);
-    element.addEventListener('keydown', (event) => event.key === 'Enter' && press(event), stop);
-    return () => {
-      stop.abort();
-      subscriptions.forEach((subscription) => subscription.unsubscribe());
-      marker.remove();
-    };
-  }, [map, marker]);
-
-  useEffect(() => {
     marker.setDraggable(isDraggable);
     const element = marker.getElement();
     const cursor = isDraggable ? 'grab' : 'pointer';
@@ -75,6 +59,23 @@ function Pin({ map, id, position, label, look, rotationDeg, ...handlers }: WebPi
       .setRotationAlignment(rotationDeg === undefined ? 'viewport' : 'map')
       .setRotation(rotationDeg ?? 0);
   }, [marker, rotationDeg]);
+
+  // Last, since each setting above would place a marker anew once it is on the map.
+  useEffect(() => {
+    const stop = new AbortController();
+    const element = marker.addTo(map).getElement();
+    const subscriptions = [
+      marker.on('drag', () => report('onDrag')),
+      marker.on('dragend', () => report('onDragEnd')),
+    ];
+    element.addEventListener('click', (event) => press(event), stop);
+    element.addEventListener('keydown', (event) => event.key === 'Enter' && press(event), stop);
+    return () => {
+      stop.abort();
+      subscriptions.forEach((subscription) => subscription.unsubscribe());
+      marker.remove();
+    };
+  }, [map, marker]);
 
   return createPortal(
     <div style={{ display: 'flex', pointerEvents: 'none' }}>

@@ -2,7 +2,7 @@ import { Map as MapLibre } from 'maplibre-gl';
 import 'maplibre-gl/dist/maplibre-gl.css';
 import { MAX_ZOOM, MIN_ZOOM } from '@/core/geo/camera';
 import { GRID_TILE_BASE64 } from '@/style/gridTile';
-import { addShapeLayers, drawSamples } from './webShapes';
+import { addShapeLayers, clearLines, drawSamples } from './webShapes';
 
 /** MapLibre counts zoom in 512-pixel tiles, everything else here in 256-pixel ones. */
 export const ZOOM_OFFSET = 1;
@@ -45,44 +45,67 @@ async function createMap(): Promise<MapLibre> {
   new ResizeObserver(() => fitContainer(map)).observe(container);
   await map.once('style.load');
   addShapeLayers(map);
-  await compileShaders(map);
   return map;
 }
-
-/** Made while the database opens. Null where the browser has no WebGL. */
-const shared = nextFrame()
-  .then(createMap)
-  .catch(() => null);
-let endLoan: (() => void) | undefined;
 
 interface Borrower {
   parent: HTMLElement;
   /** Returns what undoes it. */
   takeUp: (map: MapLibre) => () => void;
-  /** The browser has no WebGL. */
+  /** The browser has no WebGL, or has taken it away for a while. */
   onUnavailable: () => void;
 }
+
+/** Undefined while it is being made, and null while there is no WebGL. */
+let shared: MapLibre | null | undefined;
+let borrower: Borrower | undefined;
+let putDown: (() => void) | undefined;
+
+function renewLoan(): void {
+  putDown?.();
+  putDown = undefined;
+  // After the screen's other effects, which may still say where its camera starts.
+  queueMicrotask(() => {
+    if (!borrower || putDown || shared === undefined) return;
+    if (!shared) return borrower.onUnavailable();
+    borrower.parent.append(shared.getContainer());
+    fitContainer(shared);
+    putDown = borrower.takeUp(shared);
+  });
+}
+
+function offer(map: MapLibre | null): void {
+  shared = map;
+  renewLoan();
+}
+
+async function startMap(): Promise<void> {
+  const map = await createMap();
+  // MapLibre has no style until the context is back, and throws on any change meanwhile.
+  map.on('webglcontextlost', () => offer(null));
+  map.on('style.load', () => {
+    clearLines(map);
+    offer(map);
+  });
+  await compileShaders(map);
+  if (shared === undefined) offer(map);
+}
+
+// Made while the database opens.
+nextFrame()
+  .then(startMap)
+  .catch(() => offer(null));
 
 /**
  * Lends the page's one map to a screen, until it gives it back or the next one asks. A map for each
  * screen would compile its shaders and decode its tiles anew, and hold the page meanwhile.
  */
-export function borrowMap({ parent, takeUp, onUnavailable }: Borrower): () => void {
-  let isOver = false;
-  let putDown: (() => void) | undefined;
-  function giveBack() {
-    if (!isOver) putDown?.();
-    isOver = true;
-  }
-  endLoan?.();
-  endLoan = giveBack;
-
-  void shared.then((map) => {
-    if (isOver) return;
-    if (!map) return onUnavailable();
-    parent.append(map.getContainer());
-    fitContainer(map);
-    putDown = takeUp(map);
-  });
-  return giveBack;
+export function borrowMap(next: Borrower): () => void {
+  borrower = next;
+  renewLoan();
+  return () => {
+    if (borrower !== next) return;
+    borrower = undefined;
+    renewLoan();
+  };
 }

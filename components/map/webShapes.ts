@@ -122,6 +122,12 @@ export function drawLines(map: MapLibre, lines: readonly MapLine[]): void {
     map.getSource<GeoJSONSource>('lines')?.updateData({ remove, add });
 }
 
+/** For a map whose style was rebuilt, which may have missed the last change. */
+export function clearLines(map: MapLibre): void {
+  drawnLines = [];
+  draw(map, 'lines', []);
+}
+
 export function drawAreas(map: MapLibre, areas: readonly MapArea[]): void {
   draw(
     map,

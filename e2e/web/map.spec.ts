@@ -47,3 +47,33 @@ for (const lon of [6, 179.995]) {
     await expectColor(app, east(0.05), BASE_TILE_RGB);
   });
 }
+
+test('a screen carries on while the browser takes WebGL away, and its lines come back', async ({
+  app,
+  page,
+}) => {
+  const east = (degrees: number) => ({ lat: 45, lon: 6 + degrees });
+  await app.open('/', { at: { ...east(0), zoom: 13 } });
+  await app.tap(/^Add/);
+  await app.tap(/^Route/);
+  await app.tap('Freehand');
+  for (const degrees of [-0.015, 0, 0.015]) await app.map.press(east(degrees));
+  await expectColor(app, east(0.004), ROUTE_RGB, 3);
+
+  const webgl = await page.evaluateHandle(() =>
+    document
+      .querySelector<HTMLCanvasElement>('.maplibregl-canvas')
+      .getContext('webgl2')
+      .getExtension('WEBGL_lose_context'),
+  );
+  await webgl.evaluate((extension) => extension.loseContext());
+  await app.see(/^This browser cannot draw the map/);
+  await app.tap('Undo');
+
+  await webgl.evaluate((extension) => extension.restoreContext());
+  await app.seeNo(/^This browser cannot draw the map/);
+  await expectColor(app, east(-0.004), ROUTE_RGB, 3);
+  await expectColor(app, east(0.004), BASE_TILE_RGB, 3);
+  await app.map.press(east(0.015));
+  await expectColor(app, east(0.004), ROUTE_RGB, 3);
+});

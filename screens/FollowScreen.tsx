@@ -4,7 +4,7 @@ import { GuidanceView } from '@/components/follow/GuidanceView';
 import { StartView } from '@/components/follow/StartView';
 import { Page } from '@/components/ui/Page';
 import { RecordPending } from '@/components/ui/RecordPending';
-import { StateView } from '@/components/ui/StateView';
+import { Skeleton, StateView } from '@/components/ui/StateView';
 import { useRecord } from '@/hooks/useLibrary';
 import { closeScreen } from '@/services/navigation';
 import { useFollowStore } from '@/stores/followStore';
@@ -37,8 +37,16 @@ export function FollowScreen({
   const isUnderWay = following?.session.routeId === params.id;
   // Deferred, so that guidance along a long line is first drawn in slices.
   const showsGuidance = useDeferredValue(isUnderWay, false);
+  const [wasOpenedUnderWay] = useState(isUnderWay);
 
   if (isUnderWay && showsGuidance) return <GuidanceView following={following} />;
+  if (isUnderWay && wasOpenedUnderWay) {
+    return (
+      <Page title="Follow" onBack={closeScreen}>
+        <Skeleton />
+      </Page>
+    );
+  }
   return (
     <BeforeStart
       key={params.id}

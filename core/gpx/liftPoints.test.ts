@@ -130,7 +130,7 @@ test('a document that is cut into pieces gives the same tree, wherever the cuts 
     seed: 8,
     numRuns: 300,
   });
-  const odd = `<!DOCTYPE gpx >\r\n<gpx a='>'><name>a &amp; b & &#233;&#x1F600;\r\nc<?pi <b>?></name ></gpx>`;
+  const odd = `<!DOCTYPE gpx >\r\n<gpx a='>'><name>a &amp; b & &#233;&#x1F600;\r\nR&${'d'.repeat(31)}\r\nc<?pi <b>?></name ></gpx>`;
   for (let pieceChars = 1; pieceChars < 30; pieceChars++) {
     expectSameInPieces(odd, pieceChars);
   }

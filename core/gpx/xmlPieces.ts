@@ -5,7 +5,7 @@ import { countLines, damagedAt, parseXml, type XmlElement } from './xml';
 const PIECE_CHARS = 16_000;
 const TAG = new RegExp(`<(/?)([^\\s<>/!"']+)(?=[\\s/>])[^<>"']*${QUOTED.source}{0,100}>`);
 /** Text comes in lengths that part no entity and no line end. */
-const TEXT = /[^<&\r]{1,4000}|&[^<&;]{0,32};?|\r\n?/;
+const TEXT = /[^<&\r]{1,4000}|&[^<&;\r]{0,32};?|\r\n?/;
 const DOCTYPE = /<!/;
 const TOKEN = new RegExp(`(${MARKUP.source})|${TAG.source}|${TEXT.source}|${DOCTYPE.source}`, 'y');
 

@@ -1,5 +1,5 @@
 // JSON whose lists of points are read and written a run at a time, since one call takes too long.
-import type { Steps } from './steps';
+import { within, type Steps } from './steps';
 
 const LIST_KEYS = ['points', 'samples', 'via'];
 /** Cannot match inside a string, where the quotes would be escaped. */
@@ -49,6 +49,19 @@ export function* parseLineJson(text: string): Steps<unknown> {
   );
 }
 
+/** The points as several JSON lists, each short enough to write or read between frames. */
+export function* writeRuns(points: readonly unknown[]): Steps<string[]> {
+  const runs = [];
+  for (let start = 0; start < points.length; start += RUN_POINTS) {
+    yield start / points.length;
+    runs.push(JSON.stringify(points.slice(start, start + RUN_POINTS)));
+  }
+  return runs;
+}
+
+/** Joins the lists that `writeRuns` gave into one, without parsing a point. */
+export const joinRuns = (runs: string[]) => `[${runs.map((run) => run.slice(1, -1)).join()}]`;
+
 /** Gives what `JSON.stringify` gives. */
 export function* writeLineJson(value: object): Steps<string> {
   const lists: unknown[][] = [];
@@ -58,12 +71,8 @@ export function* writeLineJson(value: object): Steps<string> {
       : member,
   ).split(STAND_IN_JSON);
   for (const [index, list] of lists.entries()) {
-    const runs = [];
-    for (let start = 0; start < list.length; start += RUN_POINTS) {
-      runs.push(JSON.stringify(list.slice(start, start + RUN_POINTS)).slice(1, -1));
-      yield (index + start / list.length) / lists.length;
-    }
-    parts[2 * index + 1] = `[${runs.join()}]`;
+    const runs = yield* within(index / lists.length, (index + 1) / lists.length, writeRuns(list));
+    parts[2 * index + 1] = joinRuns(runs);
   }
   return parts.join('');
 }

@@ -1,5 +1,6 @@
 import { boundsOf } from '@/core/geo/bounds';
 import { lineOf, measureLine } from '@/core/geo/line';
+import { joinRuns, writeRuns } from '@/core/lineJson';
 import { measurePolygon } from '@/core/polygon/measure';
 import type { Steps } from '@/core/steps';
 import { outlineOf } from '@/core/sync/outline';
@@ -32,7 +33,6 @@ const HEAD_SCHEMAS = {
   polygon: polygonSchema.omit({ ...STAMPED, vertices: true }),
 };
 const POINTS_FIELDS = { route: 'points', track: 'samples', polygon: 'vertices' } as const;
-const POINTS_PER_LINE = 4000;
 
 /** Throws what is wrong with the fields, in words that a form can show. */
 export function packHead(kind: RecordKind, fields: object): string {
@@ -84,21 +84,17 @@ function* packContent({
   return { head, isListed, shape: { bounds, outline, geometry } };
 }
 
-/** JSON Lines: the other fields, then runs of points, each short enough to read between frames. */
+/** JSON Lines: the other fields, then runs of points. */
 function* packGeometry(fields: object, points: readonly object[]): Steps<string> {
-  const lines = [JSON.stringify(fields)];
-  for (let start = 0; start < points.length; start += POINTS_PER_LINE) {
-    yield start / points.length;
-    lines.push(JSON.stringify(points.slice(start, start + POINTS_PER_LINE)));
-  }
-  return lines.join('\n');
+  return [JSON.stringify(fields), ...(yield* writeRuns(points))].join('\n');
 }
 
 /** The geometry's fields as they stand inside a JSON object, made without parsing a point. */
 export function geometryMembers(kind: RecordKind, geometry: string | null): string[] {
   if (kind === 'marker') return [];
-  const [fields, ...runs] = geometry!.split('\n').map((line) => line.slice(1, -1));
-  return [`"${POINTS_FIELDS[kind]}":[${runs.join()}]`, ...(fields ? [fields] : [])];
+  const [head, ...runs] = geometry!.split('\n');
+  const fields = head!.slice(1, -1);
+  return [`"${POINTS_FIELDS[kind]}":${joinRuns(runs)}`, ...(fields ? [fields] : [])];
 }
 
 export function* unpackGeometry(kind: RecordKind, geometry: string | null): Steps<object> {

@@ -117,9 +117,9 @@ export function drawLines(map: MapLibre, lines: readonly MapLine[]): void {
     return [{ type: 'Feature', id: order, geometry, properties }];
   });
   drawnLines = lines;
+  if (add.length + remove.length === 0) return;
   showSource(map, 'lines', lines.length > 0);
-  if (add.length + remove.length > 0)
-    map.getSource<GeoJSONSource>('lines')?.updateData({ remove, add });
+  map.getSource<GeoJSONSource>('lines')?.updateData({ remove, add });
 }
 
 /** For a map whose style was rebuilt, which may have missed the last change. */

@@ -69,6 +69,7 @@ test('a screen carries on while the browser takes WebGL away, and its lines come
   await webgl.evaluate((extension) => extension.loseContext());
   await app.see(/^This browser cannot draw the map/);
   await app.tap('Undo');
+  await app.screenshot('webgl-lost');
 
   await webgl.evaluate((extension) => extension.restoreContext());
   await app.seeNo(/^This browser cannot draw the map/);
